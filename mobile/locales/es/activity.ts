@@ -1,0 +1,3 @@
+import type en from '../en/activity';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/catalog';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/offers';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/partners';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/supplierCards';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/tenders';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/certificates';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/imports';
+
+export default {} satisfies typeof en;

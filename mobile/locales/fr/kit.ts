@@ -1,0 +1,3 @@
+import type en from '../en/kit';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/market';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/negotiations';
+
+export default {} satisfies typeof en;

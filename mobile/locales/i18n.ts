@@ -1,0 +1,53 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import en from './en';
+import './plural-rules';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+const loaders = {
+  en: () => Promise.resolve({ default: en }),
+  fr: () => import('./fr'),
+  es: () => import('./es'),
+};
+
+export type AppLanguage = keyof typeof loaders;
+
+const isAppLanguage = (code: string | null): code is AppLanguage => code !== null && code in loaders;
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: { en },
+  initAsync: false,
+  // React escapes what it shows.
+  interpolation: { escapeValue: false },
+});
+
+export function deviceLanguage(): AppLanguage {
+  return (
+    getLocales()
+      .map((locale) => locale.languageCode)
+      .find(isAppLanguage) ?? 'en'
+  );
+}
+
+export function currentLanguage(): AppLanguage {
+  return isAppLanguage(i18n.language) ? i18n.language : 'en';
+}
+
+/** Fetches the language's texts if need be, then shows the app in it. */
+export async function showLanguage(language: AppLanguage): Promise<void> {
+  const { default: namespaces } = await loaders[language]();
+  for (const [name, texts] of Object.entries(namespaces)) i18n.addResourceBundle(language, name, texts);
+  await i18n.changeLanguage(language);
+}
