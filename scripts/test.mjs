@@ -1,0 +1,19 @@
+import { join } from 'node:path';
+import { buildServer } from './lib/build.mjs';
+import { ensureInstalled } from './lib/install.mjs';
+import { main, root, runTool } from './lib/run.mjs';
+
+/** @param {string} path */
+const isInApp = (path) => path.startsWith('mobile/');
+
+await main(async (paths) => {
+  await ensureInstalled();
+  const appPaths = paths.filter(isInApp).map((path) => path.slice('mobile/'.length));
+  const otherPaths = paths.filter((path) => !isInApp(path));
+
+  if (paths.length === 0 || otherPaths.length > 0) {
+    await buildServer();
+    await runTool('vitest', ['run', ...otherPaths]);
+  }
+  if (paths.length === 0 || appPaths.length > 0) await runTool('jest', appPaths, { cwd: join(root, 'mobile') });
+});
