@@ -1,7 +1,4 @@
-import { mkdirSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fingerprint } from './fingerprint.mjs';
 import { root, runTool } from './run.mjs';
 
 /**
@@ -10,16 +7,9 @@ import { root, runTool } from './run.mjs';
  * @param {Record<string, string>} [settings]
  */
 export function runExpo(args, settings = {}) {
-  // Metro's cache holds the app's configuration inlined, yet is not keyed by it: each one gets a cache of its own.
-  const configuration = fingerprint(
-    ['mobile/app.config.ts', 'mobile/app.json', 'mobile/babel.config.js'],
-    settings.API_URL ?? process.env.API_URL,
-  );
-  const cache = join(tmpdir(), `fruit-wholesale-metro-${configuration}`);
-  mkdirSync(cache, { recursive: true });
   return runTool('expo', args, {
     cwd: join(root, 'mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TMPDIR: cache, TEMP: cache, ...settings },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
   });
 }
 
