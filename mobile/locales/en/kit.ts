@@ -1,1 +1,17 @@
-export default {};
+export default {
+  clear: 'Clear',
+  clearField: 'Clear {{label}}',
+  done: 'Done',
+  filters: 'Filters',
+  remove: 'Remove {{label}}',
+  clearSearch: 'Clear search',
+  choose: 'Choose…',
+  noMatches: 'Nothing matches. Check the spelling or try another word.',
+  loading: 'Loading…',
+  refresh: 'Refresh',
+  loadFailed: 'Couldn’t load this',
+  refreshFailed: 'Couldn’t refresh. What you see may be out of date.',
+  offline: 'Offline',
+  offlineHint: 'This will load once you are connected again.',
+  lastUpdated: 'Last updated {{time}}',
+};

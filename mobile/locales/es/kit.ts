@@ -1,3 +1,17 @@
-import type en from '../en/kit';
-
-export default {} satisfies typeof en;
+export default {
+  clear: 'Borrar',
+  clearField: 'Borrar {{label}}',
+  done: 'Listo',
+  filters: 'Filtros',
+  remove: 'Quitar {{label}}',
+  clearSearch: 'Borrar la búsqueda',
+  choose: 'Elegir…',
+  noMatches: 'Sin resultados. Revise la ortografía o pruebe otra palabra.',
+  loading: 'Cargando…',
+  refresh: 'Actualizar',
+  loadFailed: 'No se pudo cargar',
+  refreshFailed: 'No se pudo actualizar. Estos datos pueden estar desfasados.',
+  offline: 'Sin conexión',
+  offlineHint: 'Se cargará en cuanto vuelva la conexión.',
+  lastUpdated: 'Última actualización {{time}}',
+};

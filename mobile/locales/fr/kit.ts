@@ -1,3 +1,17 @@
-import type en from '../en/kit';
-
-export default {} satisfies typeof en;
+export default {
+  clear: 'Effacer',
+  clearField: 'Effacer {{label}}',
+  done: 'Terminé',
+  filters: 'Filtres',
+  remove: 'Retirer {{label}}',
+  clearSearch: 'Effacer la recherche',
+  choose: 'Choisir…',
+  noMatches: 'Aucun résultat. Vérifiez l’orthographe ou essayez un autre mot.',
+  loading: 'Chargement…',
+  refresh: 'Actualiser',
+  loadFailed: 'Chargement impossible',
+  refreshFailed: 'Actualisation impossible. Ces données peuvent être anciennes.',
+  offline: 'Hors ligne',
+  offlineHint: 'Le chargement reprendra dès le retour de la connexion.',
+  lastUpdated: 'Dernière mise à jour {{time}}',
+};
