@@ -1,50 +1,17 @@
 import { z } from 'zod';
-import { ICON_SHAPES, ICON_TINTS, type ProductIconCode } from './icons';
+import * as field from '../fields';
+import { pageQuery } from '../paging';
+import { failsWith } from '../validation';
+import { PRODUCT_CATEGORIES, type ProductCategory } from './categories';
+import { ICON_SHAPES, ICON_TINTS } from './icons';
+import { productKey } from './names';
 
-export const PRODUCT_CATEGORIES = [
-  'pomeFruit',
-  'citrus',
-  'stoneFruit',
-  'berries',
-  'melons',
-  'tropical',
-  'nuts',
-  'fruitVegetables',
-  'leafy',
-  'cabbages',
-  'roots',
-  'onions',
-  'stems',
-  'legumes',
-  'mushrooms',
-  'herbs',
-] as const;
+export { PRODUCT_CATEGORIES, type ProductCategory };
 export const productCategorySchema = z.enum(PRODUCT_CATEGORIES);
-export type ProductCategory = z.infer<typeof productCategorySchema>;
-
-/** A category's own icon, which a product added by a supplier takes too. */
-export const CATEGORY_ICONS: Record<ProductCategory, ProductIconCode> = {
-  pomeFruit: 'apple:red',
-  citrus: 'citrus:orange',
-  stoneFruit: 'peach:orange',
-  berries: 'berry:blue',
-  melons: 'melon:lime',
-  tropical: 'oval:orange',
-  nuts: 'nut:brown',
-  fruitVegetables: 'tomato:red',
-  leafy: 'leaf:green',
-  cabbages: 'cabbage:green',
-  roots: 'carrot:orange',
-  onions: 'onion:tan',
-  stems: 'spears:green',
-  legumes: 'pod:green',
-  mushrooms: 'mushroom:tan',
-  herbs: 'sprig:green',
-};
 
 export const PRODUCT_NAME_MAX_LENGTH = 60;
 
-export const productNamesSchema = z.object({ en: z.string(), fr: z.string(), es: z.string() });
+export const productNamesSchema = field.translated;
 export type ProductNames = z.infer<typeof productNamesSchema>;
 
 export const productSchema = z.object({
@@ -57,11 +24,17 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
-const productName = z.string().trim().min(2).max(PRODUCT_NAME_MAX_LENGTH);
-
 export const newProductSchema = z.object({
-  name: productName,
+  name: field
+    .line(PRODUCT_NAME_MAX_LENGTH)
+    .min(1)
+    .refine((name) => productKey(name) !== '', failsWith('product_name_needs_letters')),
   category: productCategorySchema,
-  names: z.object({ fr: productName.optional(), es: productName.optional() }).optional(),
 });
 export type NewProduct = z.infer<typeof newProductSchema>;
+
+export const productQuery = pageQuery.extend({
+  q: field.searchText.optional(),
+  category: productCategorySchema.optional(),
+});
+export type ProductQuery = z.output<typeof productQuery>;

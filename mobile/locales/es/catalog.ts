@@ -1,3 +1,35 @@
 import type en from '../en/catalog';
 
-export default {} satisfies typeof en;
+export default {
+  categories: {
+    pomeFruit: 'Fruta de pepita',
+    citrus: 'Cítricos',
+    stoneFruit: 'Fruta de hueso',
+    berries: 'Frutos rojos y uvas',
+    melons: 'Melones y sandías',
+    tropical: 'Fruta tropical',
+    nuts: 'Frutos secos',
+    fruitVegetables: 'Hortalizas de fruto',
+    leafy: 'Lechugas y hojas',
+    cabbages: 'Coles',
+    roots: 'Raíces y tubérculos',
+    onions: 'Cebollas y ajos',
+    stems: 'Hortalizas de tallo',
+    legumes: 'Judías y guisantes',
+    mushrooms: 'Setas',
+    herbs: 'Hierbas aromáticas',
+  },
+  product: 'Producto',
+  choose: 'Elija un producto',
+  search: 'Busque en cualquier idioma',
+  noMatch: 'Ningún producto tiene este nombre.',
+  add: {
+    open: 'Añadir un producto que falta',
+    title: 'Nuevo producto',
+    hint: 'El catálogo es común a todas las empresas. Escriba solo el producto; la variedad va en la oferta.',
+    name: 'Nombre del producto',
+    category: 'Categoría',
+    similar: '¿Es uno de estos?',
+    submit: 'Añadir producto',
+  },
+} satisfies typeof en;

@@ -1,3 +1,35 @@
 import type en from '../en/catalog';
 
-export default {} satisfies typeof en;
+export default {
+  categories: {
+    pomeFruit: 'Fruits à pépins',
+    citrus: 'Agrumes',
+    stoneFruit: 'Fruits à noyau',
+    berries: 'Petits fruits et raisins',
+    melons: 'Melons et pastèques',
+    tropical: 'Fruits exotiques',
+    nuts: 'Fruits secs',
+    fruitVegetables: 'Légumes-fruits',
+    leafy: 'Salades et feuilles',
+    cabbages: 'Choux',
+    roots: 'Racines et tubercules',
+    onions: 'Oignons et ails',
+    stems: 'Légumes-tiges',
+    legumes: 'Haricots et pois',
+    mushrooms: 'Champignons',
+    herbs: 'Herbes aromatiques',
+  },
+  product: 'Produit',
+  choose: 'Choisir un produit',
+  search: 'Chercher dans toute langue',
+  noMatch: 'Aucun produit ne porte ce nom.',
+  add: {
+    open: 'Ajouter un produit manquant',
+    title: 'Nouveau produit',
+    hint: 'Le catalogue est commun à toutes les entreprises. Nommez le produit seul ; la variété va dans l’offre.',
+    name: 'Nom du produit',
+    category: 'Catégorie',
+    similar: 'Est-ce l’un de ceux-ci ?',
+    submit: 'Ajouter le produit',
+  },
+} satisfies typeof en;
