@@ -1,3 +1,4 @@
+import type { Language } from '@fruit/domain/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -17,9 +18,7 @@ const loaders = {
   es: () => import('./es'),
 };
 
-export type AppLanguage = keyof typeof loaders;
-
-const isAppLanguage = (code: string | null): code is AppLanguage => code !== null && code in loaders;
+const isLanguage = (code: string | null): code is Language => code !== null && code in loaders;
 
 export const i18n = createInstance();
 
@@ -33,20 +32,20 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export function deviceLanguage(): AppLanguage {
+export function deviceLanguage(): Language {
   return (
     getLocales()
       .map((locale) => locale.languageCode)
-      .find(isAppLanguage) ?? 'en'
+      .find(isLanguage) ?? 'en'
   );
 }
 
-export function currentLanguage(): AppLanguage {
-  return isAppLanguage(i18n.language) ? i18n.language : 'en';
+export function currentLanguage(): Language {
+  return isLanguage(i18n.language) ? i18n.language : 'en';
 }
 
 /** Fetches the language's texts if need be, then shows the app in it. */
-export async function showLanguage(language: AppLanguage): Promise<void> {
+export async function showLanguage(language: Language): Promise<void> {
   const { default: namespaces } = await loaders[language]();
   for (const [name, texts] of Object.entries(namespaces)) i18n.addResourceBundle(language, name, texts);
   await i18n.changeLanguage(language);

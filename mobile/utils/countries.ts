@@ -1,15 +1,15 @@
-import type { AppLanguage } from '@/locales/i18n';
+import type { Language } from '@fruit/domain/languages';
 
 type CountryFile = { countries: Record<string, string | string[]> };
 
-const files: Record<AppLanguage, () => Promise<CountryFile>> = {
+const files: Record<Language, () => Promise<CountryFile>> = {
   en: () => import('i18n-iso-countries/langs/en.json'),
   fr: () => import('i18n-iso-countries/langs/fr.json'),
   es: () => import('i18n-iso-countries/langs/es.json'),
 };
 
 /** Names by ISO code, in alphabetical order. Hermes has no Intl.DisplayNames. */
-export async function loadCountryNames(language: AppLanguage): Promise<Map<string, string>> {
+export async function loadCountryNames(language: Language): Promise<Map<string, string>> {
   const { countries } = await files[language]();
   const { compare } = new Intl.Collator(language);
   const named = Object.entries(countries).map(([code, names]) => [code, [names].flat()[0] ?? code] as const);

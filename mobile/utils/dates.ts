@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fruit/domain/dates';
 import { i18n } from '@/locales/i18n';
 import { dateFormat } from './intl';
 
@@ -14,9 +15,6 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const CALENDAR_DATE = /^\d{4}-\d{2}(-\d{2})?$/;
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
 
 /** A moment is shown in the device's time zone; a calendar date (YYYY-MM-DD or YYYY-MM) is the same day everywhere. */
 export function formatDate(value: Moment, style: keyof typeof DATE_STYLES = 'medium'): string {
@@ -44,10 +42,10 @@ export function formatWeekday(weekday: number): string {
 export function formatRelative(value: Moment, now = Date.now()): string {
   const elapsed = now - new Date(value).getTime();
   // A device's clock may run a little behind the server's, which must not put a fresh record in the future.
-  const direction = elapsed > -MINUTE / 2 ? 'ago' : 'ahead';
+  const direction = elapsed > -MINUTE_MS / 2 ? 'ago' : 'ahead';
   const span = Math.abs(elapsed);
-  if (span < MINUTE) return i18n.t(`${direction}.now`);
-  if (span < HOUR) return i18n.t(`${direction}.minutes`, { amount: Math.floor(span / MINUTE) });
-  if (span < 2 * DAY) return i18n.t(`${direction}.hours`, { amount: Math.floor(span / HOUR) });
-  return i18n.t(`${direction}.days`, { amount: Math.floor(span / DAY) });
+  if (span < MINUTE_MS) return i18n.t(`${direction}.now`);
+  if (span < HOUR_MS) return i18n.t(`${direction}.minutes`, { amount: Math.floor(span / MINUTE_MS) });
+  if (span < 2 * DAY_MS) return i18n.t(`${direction}.hours`, { amount: Math.floor(span / HOUR_MS) });
+  return i18n.t(`${direction}.days`, { amount: Math.floor(span / DAY_MS) });
 }

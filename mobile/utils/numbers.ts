@@ -1,3 +1,5 @@
+import { parseDecimal, type DecimalReading } from '@fruit/domain/decimal';
+import type { PriceUnit } from '@fruit/domain/units';
 import { i18n } from '@/locales/i18n';
 import { numberFormat } from './intl';
 
@@ -18,7 +20,7 @@ export function formatAmount(amount: number): string {
 }
 
 /** A price already converted to `unit`: "€1.20/kg". */
-export function formatUnitPrice(amount: number, currency: string, unit: 'kg' | 'package' | 'pallet'): string {
+export function formatUnitPrice(amount: number, currency: string, unit: PriceUnit): string {
   return `${formatMoney(amount, currency)}/${i18n.t(`units.${unit}`)}`;
 }
 
@@ -37,4 +39,19 @@ export function toInputText(value: number | null | undefined, minimumFractionDig
   if (value === null || value === undefined) return '';
   const options = { useGrouping: false, minimumFractionDigits, maximumFractionDigits: 3 };
   return numberFormat(`input ${minimumFractionDigits}`, options).format(value);
+}
+
+/**
+ * Reads typed text. In English 18.145 is a decimal, but 1,250 and 1.000 could each be a thousand times more or less
+ * than was meant, so they stay ambiguous.
+ */
+export function readTypedNumber(text: string): DecimalReading {
+  const mark = toInputText(0.5).includes(',') ? ',' : '.';
+  return parseDecimal(text, text.includes(mark) && !text.trim().endsWith('0') ? mark : undefined);
+}
+
+/** The number typed so far, for a preview. */
+export function typedNumber(text: string): number | undefined {
+  const reading = readTypedNumber(text);
+  return 'value' in reading ? reading.value : undefined;
 }

@@ -5,6 +5,7 @@ import certificates from './certificates';
 import common from './common';
 import company from './company';
 import documents from './documents';
+import errors from './errors';
 import imports from './imports';
 import kit from './kit';
 import market from './market';
@@ -25,6 +26,7 @@ export default {
   common,
   company,
   documents,
+  errors,
   imports,
   kit,
   market,

@@ -1,0 +1,1 @@
+export { ERROR_MESSAGES as default } from '@fruit/domain/errors/codes';

@@ -1,0 +1,3 @@
+import type { importErrors } from '@fruit/domain/errors/imports';
+
+export default {} satisfies Record<keyof typeof importErrors, string>;
