@@ -1,0 +1,129 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, RefreshControl, View } from 'react-native';
+import { AddButton, type AddButtonProps } from '@/components/ui/AddButton';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useRefresh } from '@/hooks/kit/useRefresh';
+import { useOnline } from '@/stores/connection';
+import { makeStyles, useIsWide, useTheme } from '@/styles/theme';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Loading } from './Loading';
+import { OfflineBanner } from './OfflineBanner';
+import { MissingData, type QueryStatus } from './QueryState';
+
+interface ListQuery extends QueryStatus {
+  loadMore?: () => void;
+  isFetchingNextPage?: boolean;
+  updatedAt?: number | null;
+  dataUpdatedAt?: number;
+}
+
+interface DataListProps<Item> {
+  query: ListQuery;
+  items: readonly Item[] | undefined;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  keyOf: (item: Item) => string;
+  empty: EmptyStateProps;
+  /** Scrolls with the rows: search, filters, a summary. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  add?: AddButtonProps;
+  /** Two columns on a tablet. */
+  grid?: boolean;
+  /** Rows from edge to edge with no gaps, in place of spaced cards. */
+  flush?: boolean;
+  /** For a screen that shows the offline banner, or a refresh button in its header, by itself. */
+  hideBanner?: boolean;
+  hideRefreshButton?: boolean;
+  listProps?: Partial<FlashListProps<Item>> & { ref?: Ref<FlashListRef<Item>> };
+  testID?: string;
+}
+
+/** A list with all its states. It goes in a `<Screen scroll={false}>`. Rows are recycled: keep no state in them. */
+export function DataList<Item>(props: DataListProps<Item>) {
+  const { query, items = [], renderItem, keyOf, empty, header, footer, add, grid, flush } = props;
+  const { t } = useTranslation(['kit', 'common']);
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const online = useOnline();
+  const columns = useIsWide() && grid ? 2 : 1;
+  const { refreshing, refresh } = useRefresh(query.refetch);
+  const hasRows = items.length > 0;
+  const failed = Boolean(query.error);
+  const offersRefresh = Platform.OS === 'web' && !props.hideRefreshButton && !query.isLoading && (hasRows || !failed);
+
+  return (
+    <View style={styles.fill} testID={props.testID}>
+      {!props.hideBanner && hasRows && <OfflineBanner updatedAt={query.updatedAt ?? query.dataUpdatedAt} />}
+      {hasRows && failed && online && (
+        <Notice
+          banner
+          tone="warning"
+          message={t('refreshFailed')}
+          action={{ label: t('common:actions.retry'), onPress: refresh, busy: refreshing }}
+        />
+      )}
+      <FlashList
+        key={columns}
+        data={items}
+        numColumns={columns}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) =>
+          flush ? renderItem(item, index) : <View style={styles.cell}>{renderItem(item, index)}</View>
+        }
+        contentContainerStyle={flush ? undefined : styles.spaced}
+        keyboardShouldPersistTaps="handled"
+        // A record that was just added at the top should be seen, not scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={failed ? undefined : query.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={
+          Platform.OS === 'web' ? undefined : (
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={refresh}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+            />
+          )
+        }
+        ListHeaderComponent={header ? <View style={flush ? styles.flushHeader : styles.header}>{header}</View> : null}
+        ListEmptyComponent={query.isLoading || failed ? <MissingData query={query} /> : <EmptyState {...empty} />}
+        ListFooterComponent={
+          <View style={[styles.footer, add && styles.underAddButton]}>
+            {query.isFetchingNextPage && <Loading small />}
+            {footer}
+            {offersRefresh && (
+              <Button
+                variant="text"
+                compact
+                icon="refresh"
+                label={t('refresh')}
+                busy={refreshing}
+                onPress={refresh}
+                style={styles.refresh}
+              />
+            )}
+          </View>
+        }
+        {...props.listProps}
+      />
+      {add && <AddButton {...add} />}
+    </View>
+  );
+}
+
+const HALF_GAP = 6;
+
+const useStyles = makeStyles(({ space, sizes }) => ({
+  fill: { flex: 1 },
+  spaced: { padding: space.lg - HALF_GAP },
+  cell: { padding: HALF_GAP },
+  header: { padding: HALF_GAP, gap: space.md },
+  flushHeader: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.md },
+  footer: { padding: HALF_GAP, gap: space.sm },
+  underAddButton: { minHeight: sizes.addButton + space.xl },
+  refresh: { alignSelf: 'center' },
+}));
