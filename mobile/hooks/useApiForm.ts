@@ -1,5 +1,5 @@
 import { checkInput } from '@fruit/domain/validation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get, set, useForm, type DefaultValues, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError, errorMessage, type FailureCode } from '@/services/api-error';
@@ -57,6 +57,8 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const leaveGuard = useLeaveGuard(askBeforeLeaving && isDirty);
 
+  useEffect(() => form.watch((_values, { type }) => type === 'change' && setMessage(undefined)).unsubscribe, [form]);
+
   /** Puts each text beside its field. One that has no field here becomes the form's message. */
   function showProblems(problems: Record<string, string>) {
     const values = form.getValues();
@@ -101,7 +103,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
       .finally(() => (sending.current = false));
   }
 
-  /** Spreads into one of the kit's fields. */
+  /** Spreads into a control that is not bound by `control` and `name`. */
   function field<Name extends Path<Values>>(name: Name) {
     return {
       value: form.watch(name),

@@ -1,1 +1,32 @@
-export default {};
+export default {
+  name: 'Company name',
+  type: 'Type',
+  country: 'Country',
+  currency: 'Currency',
+  currencyHint: 'It cannot be changed later.',
+  preferredUnit: 'Preferred price unit',
+  city: 'City',
+  address: 'Address',
+  vatNumber: 'VAT number',
+  timeZone: 'Time zone',
+  timeZoneHint: 'For delivery dates and cut-offs, such as Europe/Madrid.',
+  displayName: 'Your name',
+  setup: {
+    title: 'Company setup',
+    intro: 'Tell your partners who you are. You will be the company’s admin.',
+    invitedBy: '{{names}} would like to trade with you. Set up your company, then accept.',
+    optional: 'Helps partners to recognise you',
+    create: 'Create company',
+    teamInvite: 'You are invited to join a team.',
+    seeInvite: 'See',
+  },
+  profile: {
+    title: 'Company profile',
+    saved: 'Company profile saved.',
+    adminsOnly: 'Only an admin can change the profile.',
+    close: 'Close the company',
+    closeHint: 'To join another company. Possible only for the sole member of a company with no orders.',
+    closeQuestion: 'Close {{name}}?',
+    closeWarning: 'Its offers, links and tenders go with it. This cannot be undone.',
+  },
+};

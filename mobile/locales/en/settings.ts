@@ -1,1 +1,31 @@
-export default {};
+export default {
+  more: {
+    trade: 'Trade',
+    company: 'Company',
+    you: 'You',
+    negotiations: 'Negotiations',
+    tenders: 'Tenders',
+    certificates: 'Certificates',
+    partners: 'Partners',
+    team: 'Team',
+    side: 'Side',
+  },
+  title: 'Settings',
+  display: 'Display',
+  unit: 'Preferred price unit',
+  language: 'Language',
+  account: 'Account',
+  mail: 'Notify me by e-mail',
+  mailHint: 'Link requests, orders, proposals and tenders.',
+  mailNotSent: 'This server sends no mail.',
+  nameHint: 'Your team and your partners see it.',
+  nameSaved: 'Name saved.',
+  faults: {
+    title: 'Demo faults',
+    hint: 'Makes everything that you save fail, to see how the app copes.',
+    none: 'None',
+    conflict: '409',
+    serverError: '500',
+    timeout: 'Time-out',
+  },
+};

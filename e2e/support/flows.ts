@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+import type { RunningServer } from './server';
+import { press } from './test';
+
+/** From the Sign-in screen, as a person does it. */
+export async function signInOnScreen(page: Page, server: RunningServer, email: string) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await press(page, 'Sign in');
+  await page.getByLabel('Code', { exact: true }).fill(await server.signInCode(email));
+  await press(page, 'Sign in');
+}
+
+export async function setUpCompanyOnScreen(page: Page, name: string, type = 'Wholesaler') {
+  await page.getByLabel('Company name').fill(name);
+  await page.getByLabel('Type', { exact: true }).selectOption({ label: type });
+  await page.getByRole('button', { name: /^Country/ }).click();
+  await page.getByRole('dialog').locator('input').fill('Spain');
+  await page.getByRole('dialog').getByText('Spain', { exact: true }).click();
+  await press(page, 'Create company');
+}

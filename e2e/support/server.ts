@@ -1,0 +1,93 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { serverEntry } from '../../scripts/lib/build.mjs';
+import { findFreePort } from '../../scripts/lib/ports.mjs';
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;
+
+const PATIENCE_MS = 60_000;
+
+async function eventually<Value>(what: string, attempt: () => Promise<Value | undefined>): Promise<Value> {
+  for (const end = Date.now() + PATIENCE_MS; Date.now() < end; await sleep(50)) {
+    const value = await attempt();
+    if (value !== undefined) return value;
+  }
+  throw new Error(`Gave up waiting for ${what}.`);
+}
+
+/** Undoes header folding and quoted-printable, so that a test can match a mail's words and links. */
+function readable(mail: string): string {
+  const bytes = mail
+    .replace(/=\r?\n/g, '')
+    .replace(/=([0-9A-F]{2})/g, (_escape, hex) => String.fromCharCode(parseInt(hex, 16)));
+  return Buffer.from(bytes, 'latin1')
+    .toString()
+    .replace(/\r?\n[ \t]+/g, ' ');
+}
+
+/** Runs the built server on a free port, with a data folder of its own. */
+export async function startServer(command: 'serve' | 'demo' = 'serve') {
+  const dataDir = await mkdtemp(join(tmpdir(), 'fruit-wholesale-e2e-'));
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const env = { PATH: process.env.PATH, PORT: String(port), DATA_DIR: dataDir, RATE_LIMIT_PER_MINUTE: '100000' };
+  let stop = async () => {};
+
+  async function start() {
+    const child = spawn(process.execPath, [serverEntry, command], { env });
+    const exited = once(child, 'exit');
+    let output = '';
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', (text) => (output = (output + text).slice(-4000)));
+    stop = async () => {
+      child.kill();
+      await exited;
+    };
+    await eventually('the server', async () => {
+      if (child.exitCode !== null) throw new Error(`The server stopped:\n${output}`);
+      return fetch(`${url}/api/health`).then(
+        (response) => response.ok || undefined,
+        () => undefined,
+      );
+    });
+  }
+
+  const outbox = join(dataDir, 'outbox');
+  const taken = new Set<string>();
+
+  /** Waits for a mail to this address that matches and that no earlier call has returned. */
+  function nextMail(address: string, pattern = /./) {
+    return eventually(`a mail to ${address} that matches ${pattern}`, async () => {
+      for (const file of await readdir(outbox).catch(() => [])) {
+        if (taken.has(file) || !file.endsWith('.eml')) continue;
+        const mail = readable(await readFile(join(outbox, file), 'latin1'));
+        if (!mail.includes(`To: ${address.toLowerCase()}`) || !pattern.test(mail)) continue;
+        taken.add(file);
+        return mail;
+      }
+    });
+  }
+
+  async function signInCode(address: string) {
+    const subject = /^Subject: (?:=\?UTF-8\?Q\?)?(\d{6,})/m;
+    return subject.exec(await nextMail(address, subject))![1]!;
+  }
+
+  await start();
+  return {
+    url,
+    nextMail,
+    signInCode,
+    /** `stop` keeps the data, and `start` comes back on the same port. */
+    start,
+    stop: () => stop(),
+    async close() {
+      await stop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { SideTabs } from '@/components/shell/SideTabs';
+
+export default function BuyerLayout() {
+  return <SideTabs side="buyer" />;
+}

@@ -1,0 +1,5 @@
+import { MoreScreen } from '@/components/settings/MoreScreen';
+
+export default function BuyerMore() {
+  return <MoreScreen side="buyer" />;
+}

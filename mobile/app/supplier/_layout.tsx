@@ -1,0 +1,5 @@
+import { SideTabs } from '@/components/shell/SideTabs';
+
+export default function SupplierLayout() {
+  return <SideTabs side="supplier" />;
+}

@@ -1,0 +1,5 @@
+import { MoreScreen } from '@/components/settings/MoreScreen';
+
+export default function SupplierMore() {
+  return <MoreScreen side="supplier" />;
+}

@@ -1,0 +1,53 @@
+import { SIDES, type Side } from '@fruit/domain/accounts/roles';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/layout/MenuRow';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Segmented } from '@/components/ui/Segmented';
+import { useCompany, useMember } from '@/hooks/session';
+import { HOME_OF, startOverAt } from '@/utils/routes';
+
+export function MoreScreen({ side }: { side: Side }) {
+  const { t } = useTranslation(['settings', 'common', 'company']);
+  const member = useMember();
+  const company = useCompany();
+  const sides = SIDES.map((value) => ({ value, label: t(`common:sides.${value}`) }));
+  const open = (path: string) => () => router.push(path);
+
+  return (
+    <Screen>
+      <Card
+        title={company.name}
+        subtitle={member.displayName}
+        badge={<Badge tone="accent" label={t(`common:roles.${member.role}`)} />}
+      >
+        {member.role === 'admin' && (
+          <Segmented
+            label={t('more.side')}
+            options={sides}
+            value={side}
+            onChange={(chosen) => startOverAt(HOME_OF[chosen])}
+          />
+        )}
+      </Card>
+      <Section title={t('more.trade')}>
+        <MenuRow icon="forum" label={t('more.negotiations')} onPress={open('/threads')} />
+        <MenuRow icon="gavel" label={t('more.tenders')} onPress={open('/tenders')} />
+        {side === 'supplier' && (
+          <MenuRow icon="verified" label={t('more.certificates')} onPress={open('/certificates')} />
+        )}
+        <MenuRow icon="handshake" label={t('more.partners')} onPress={open('/partners')} />
+      </Section>
+      <Section title={t('more.company')}>
+        <MenuRow icon="groups" label={t('more.team')} onPress={open('/team')} />
+        <MenuRow icon="business" label={t('company:profile.title')} onPress={open('/company')} />
+      </Section>
+      <Section title={t('more.you')}>
+        <MenuRow icon="settings" label={t('title')} onPress={open('/settings')} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { otherSide, type Side } from '@fruit/domain/accounts/roles';
+import { Redirect, Tabs, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { useCanAct } from '@/hooks/session';
+import { setSide } from '@/stores/session';
+import { useHeaderOptions } from '@/styles/navigation';
+import { useTheme } from '@/styles/theme';
+import { HOME_OF } from '@/utils/routes';
+
+const TABS = {
+  buyer: ['market', 'orders', 'suppliers', 'activity', 'more'],
+  supplier: ['home', 'orders', 'customers', 'activity', 'more'],
+} as const;
+
+const ICONS = {
+  market: 'storefront',
+  home: 'home',
+  orders: 'receipt-long',
+  suppliers: 'local-shipping',
+  customers: 'store',
+  activity: 'notifications',
+  more: 'menu',
+} as const;
+
+const BAR_HEIGHT = 56;
+
+export function SideTabs({ side }: { side: Side }) {
+  const { t } = useTranslation();
+  const { colors, fonts } = useTheme();
+  const headerOptions = useHeaderOptions();
+  const insets = useSafeAreaInsets();
+  const allowed = useCanAct(side);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (allowed) setSide(side);
+    }, [allowed, side]),
+  );
+
+  if (!allowed) return <Redirect href={HOME_OF[otherSide(side)]} />;
+  return (
+    <Tabs
+      screenOptions={{
+        ...headerOptions,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, marginHorizontal: -4 },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.danger,
+          color: colors.onDanger,
+          fontFamily: fonts.semibold,
+          fontSize: 11,
+        },
+      }}
+    >
+      {TABS[side].map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarLabel: t(`tabs.${name}`),
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
+            tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} size={24} color={focused ? 'accent' : 'secondary'} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
