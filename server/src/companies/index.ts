@@ -1,0 +1,1 @@
+export { companyRoutes as companies } from './routes';

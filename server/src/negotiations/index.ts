@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/services';
+
+export const negotiations: Feature = () => undefined;

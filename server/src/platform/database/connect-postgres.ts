@@ -1,0 +1,73 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { FastifyBaseLogger } from 'fastify';
+import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Database, Tables } from './types';
+
+const POOL_SIZE = 16;
+const CONNECT_TIMEOUT_MS = 5000;
+const SCHEMA_LOCK = 7_041_987;
+const MAX_NAMED_STATEMENTS = 500;
+const MAX_NAMED_PARAMETERS = 64;
+// The adapter loses payloads just under NOTIFY's 8,000 bytes.
+const NOTIFY_PAYLOAD_BYTES = 7000;
+
+// `pg` gives 64-bit integers and sums as strings. Ours stay within a number's exact range.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Names each statement, so that a connection parses and plans it once. */
+function withNamedStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  const nameOf = (text: string, parameters: number) => {
+    if (!names.has(text) && names.size < MAX_NAMED_STATEMENTS && parameters > 0 && parameters <= MAX_NAMED_PARAMETERS) {
+      names.set(text, `s${names.size}`);
+    }
+    return names.get(text);
+  };
+  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  const wrap = (client: pg.PoolClient) =>
+    ({
+      query: (text: string, values: unknown[]) => client.query({ name: nameOf(text, values.length), text, values }),
+      release: () => client.release(),
+    }) as PostgresPoolClient;
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const wrapper = wrappers.get(client) ?? wrap(client);
+      wrappers.set(client, wrapper);
+      return wrapper;
+    },
+  };
+}
+
+function classify(error: unknown): ReturnType<Database['classify']> {
+  if (!(error instanceof Error)) return undefined;
+  const code = 'code' in error ? String(error.code) : '';
+  if (code === '23505') return 'duplicate';
+  if (code === '40P01') return 'deadlock';
+  const isConnectionLost =
+    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
+    /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/.test(error.message);
+  return isConnectionLost ? 'unavailable' : undefined;
+}
+
+export function connectPostgres(connectionString: string, log: Pick<FastifyBaseLogger, 'warn'>): Database {
+  const pool = new pg.Pool({ connectionString, types, max: POOL_SIZE, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const noteLostConnection = (error: Error) => log.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', noteLostConnection);
+  pool.on('connect', (client) => client.on('error', noteLostConnection));
+
+  return {
+    engine: 'postgres',
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) }),
+    columnTypes: { text: 'text collate "C"', blob: 'bytea' },
+    async lockSchema(transaction) {
+      await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(transaction);
+    },
+    classify,
+    joinProcesses: (onGap) => createAdapter(pool, { payloadThreshold: NOTIFY_PAYLOAD_BYTES, errorHandler: onGap }),
+  };
+}

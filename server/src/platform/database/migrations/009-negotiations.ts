@@ -1,0 +1,5 @@
+import type { Migration } from '../types';
+
+export const negotiations: Migration = () => [
+  
+];

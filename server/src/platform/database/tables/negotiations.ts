@@ -1,0 +1,4 @@
+
+
+
+export type NegotiationTables = object;
