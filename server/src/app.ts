@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { activity } from './activity';
 import { auth } from './auth';
 import { authenticator } from './auth/sessions';
@@ -15,7 +15,7 @@ import { partners } from './partners';
 import { systemClock, type Clock } from './platform/clock';
 import { StartupError, type Config } from './platform/config';
 import { openDatabase } from './platform/database/connect';
-import { prepareApi } from './platform/http/api';
+import { compilersFactory, prepareApi, type Api } from './platform/http/api';
 import { refusalMapper } from './platform/http/errors';
 import { healthCheck } from './platform/http/health';
 import { serveOpenApi } from './platform/http/openapi';
@@ -66,15 +66,20 @@ async function listen(app: FastifyInstance, { host, port }: Config): Promise<str
     return await app.listen({ host, port });
   } catch (error) {
     const code = error instanceof Error && 'code' in error ? String(error.code) : String(error);
-    if (code === 'EADDRINUSE') throw new StartupError(`Port ${port} is already in use. Stop what uses it, or set PORT to another.`);
+    if (code === 'EADDRINUSE')
+      throw new StartupError(`Port ${port} is already in use. Stop what uses it, or set PORT to another.`);
     throw new StartupError(`Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`);
   }
 }
 
-export async function startServer(config: Config, { clock = systemClock, instrument }: ServerOptions = {}): Promise<RunningServer> {
+export async function startServer(
+  config: Config,
+  { clock = systemClock, instrument }: ServerOptions = {},
+): Promise<RunningServer> {
   const app = Fastify({
     logger: { level: config.logLevel },
-    disableRequestLogging: config.logLevel !== 'debug',
+    logController: new LogController({ disableRequestLogging: config.logLevel !== 'debug' }),
+    schemaController: { compilersFactory },
     // "On" trusts one hop: addresses further back are whatever the client wrote.
     trustProxy: config.trustProxy === true ? (_address, hop) => hop === 0 : config.trustProxy,
     forceCloseConnections: 'idle',
@@ -110,11 +115,17 @@ export async function startServer(config: Config, { clock = systemClock, instrum
     return reply.code(status).type('application/json; charset=utf-8').send(body);
   });
 
-  const registerApi = async (scope: FastifyInstance) => {
-    const api = await prepareApi(scope, config, authenticate);
+  const registerApi = async (api: Api) => {
+    await prepareApi(api, config, authenticate);
     for (const feature of FEATURES) await feature(api, services);
     if (config.demo) await (await import('./demo')).demo(api, services);
-    scope.route({ method: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], url: '/*', config: { access: 'public' }, schema: { hide: true }, handler: () => Promise.reject(notFound()) });
+    api.route({
+      method: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      url: '/*',
+      config: { access: 'public' },
+      schema: { hide: true },
+      handler: () => Promise.reject(notFound()),
+    });
   };
 
   try {

@@ -31,7 +31,7 @@ function withNamedStatements(pool: pg.Pool): PostgresPool {
     ({
       query: (text: string, values: unknown[]) => client.query({ name: nameOf(text, values.length), text, values }),
       release: () => client.release(),
-    }) as PostgresPoolClient;
+    }) as unknown as PostgresPoolClient;
   return {
     end: () => pool.end(),
     async connect() {

@@ -9,13 +9,22 @@ import type {
   FastifyInstance,
   FastifyRequest,
   FastifySchemaCompiler,
+  FastifyServerOptions,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import { requireAccess, requireActor, requirePerson, type Access, type Actor, type Authenticate, type Person } from '../callers';
+import {
+  requireAccess,
+  requireActor,
+  requirePerson,
+  type Access,
+  type Actor,
+  type Authenticate,
+  type Person,
+} from '../callers';
 import type { Config } from '../config';
 import { invalidFields, notFound } from '../refusals';
 
@@ -31,9 +40,16 @@ declare module 'fastify' {
   }
 }
 
-export type Api = FastifyInstance<RawServerDefault, RawRequestDefaultExpression, RawReplyDefaultExpression, FastifyBaseLogger, ZodTypeProvider>;
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
 
-const withoutBlanks = (query: unknown) => Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
+const withoutBlanks = (query: unknown) =>
+  Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
 
 const validator: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart }) =>
@@ -42,6 +58,12 @@ const validator: FastifySchemaCompiler<z.ZodType> =
     if (!issues) return { value: data };
     return { error: httpPart === 'params' ? notFound() : invalidFields(issues) };
   };
+
+/** Response schemas only type the handlers and make the OpenAPI document. The tests hold every answer to them. */
+export const compilersFactory = {
+  buildValidator: () => validator,
+  buildSerializer: () => () => JSON.stringify,
+} as unknown as NonNullable<FastifyServerOptions['schemaController']>['compilersFactory'];
 
 /** Many clients send the JSON content type even with no body, which Fastify refuses. */
 function acceptEmptyJson(api: FastifyInstance): void {
@@ -53,10 +75,7 @@ function acceptEmptyJson(api: FastifyInstance): void {
 }
 
 /** Everything that a request passes before and after its handler. */
-export async function prepareApi(api: FastifyInstance, config: Config, authenticate: Authenticate): Promise<Api> {
-  api.setValidatorCompiler(validator);
-  // Response schemas type the handlers and make the OpenAPI document. The tests check every answer against them.
-  api.setSerializerCompiler(() => (data) => JSON.stringify(data));
+export async function prepareApi(api: FastifyInstance, config: Config, authenticate: Authenticate): Promise<void> {
   acceptEmptyJson(api);
 
   api.decorateRequest('caller');
@@ -93,5 +112,4 @@ export async function prepareApi(api: FastifyInstance, config: Config, authentic
   });
   await api.register(multipart);
   await api.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
-  return api.withTypeProvider<ZodTypeProvider>();
 }
