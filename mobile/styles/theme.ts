@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './colors';
 import { fonts, radius, shadows, sizes, space, typography } from './tokens';
 
@@ -13,9 +14,14 @@ const themes: Record<Theme['scheme'], Theme> = {
   dark: { ...tokens, scheme: 'dark', colors: darkColors },
 };
 
-export function useTheme(): Theme {
-  return themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
-}
+const deviceTheme = () => themes[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+
+// One listener for the app. On the web, `useColorScheme` subscribes again on each render of each text.
+const useThemeStore = create(() => ({ theme: deviceTheme() }));
+Appearance.addChangeListener(() => useThemeStore.setState({ theme: deviceTheme() }));
+const selectTheme = (state: { theme: Theme }) => state.theme;
+
+export const useTheme = (): Theme => useThemeStore(selectTheme);
 
 /** Makes a hook that returns the style sheet for the current theme. Each theme's sheet is built once. */
 export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (theme: Theme) => Sheet): () => Sheet {

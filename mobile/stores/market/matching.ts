@@ -1,0 +1,69 @@
+import { nameWords, spellingsOf, stemmedWords } from '@fruit/domain/catalog/names';
+import type { Product } from '@fruit/domain/catalog/schema';
+import type { Offer } from '@fruit/domain/offers/schema';
+import { fold } from '@fruit/domain/text';
+
+export const NO_FILTERS = {
+  productId: '',
+  category: '',
+  origin: '',
+  supplierId: '',
+  caliber: '',
+  qualityClass: '',
+  organic: false,
+};
+export type MarketFilters = typeof NO_FILTERS;
+
+export const countFilters = (filters: MarketFilters): number => Object.values(filters).filter(Boolean).length;
+
+/** Thousands of offers share a few hundred texts, so each is worked on once. */
+function remembering(compute: (text: string) => string) {
+  const results = new Map<string, string>();
+  return (text: string): string => {
+    let result = results.get(text);
+    if (result === undefined) results.set(text, (result = compute(text)));
+    return result;
+  };
+}
+
+/** "70 / 75" and "70/75" are one caliber, and so are "mm" and "MM". */
+export const caliberKey = remembering((caliber) => fold(caliber).replaceAll(' ', ''));
+
+/** Each word follows a space, and each stem stands between bars. */
+const searchable = remembering((text) => ` ${nameWords(text).join(' ')}|${stemmedWords(text).join('|')}|`);
+
+/** Keeps those of one product's offers that match. Returns the same array when all do. */
+export type OfferSieve = (productId: string, offers: readonly Offer[]) => readonly Offer[];
+
+/** Every word of the search must begin a word of the product (in any language), the variety or the supplier. */
+export function createSieve(
+  filters: MarketFilters,
+  search: string,
+  products: ReadonlyMap<string, Product>,
+): OfferSieve {
+  const { productId, category, origin, supplierId, qualityClass, organic } = filters;
+  const caliber = caliberKey(filters.caliber);
+  const stems = stemmedWords(search);
+  const wordTests = nameWords(search).map((word, position) => {
+    const [start, whole] = [` ${word}`, `|${stems[position]}|`];
+    return (text: string) => searchable(text).includes(start) || searchable(text).includes(whole);
+  });
+  const narrows = Boolean(origin || supplierId || caliber || qualityClass || organic);
+  const passes = (offer: Offer) =>
+    (!origin || offer.origin === origin) &&
+    (!supplierId || offer.supplierCompanyId === supplierId) &&
+    (!caliber || caliberKey(offer.caliber) === caliber) &&
+    (!qualityClass || offer.qualityClass === qualityClass) &&
+    (!organic || offer.organic);
+
+  return (id, offers) => {
+    const product = products.get(id);
+    if ((productId && id !== productId) || (category && product?.category !== category)) return [];
+    const names = product && wordTests.length > 0 ? spellingsOf(product).join(' ') : '';
+    const unmet = wordTests.filter((isIn) => !isIn(names));
+    if (unmet.length === 0 && !narrows) return offers;
+    return offers.filter(
+      (offer) => passes(offer) && unmet.every((isIn) => isIn(offer.variety) || isIn(offer.supplierName)),
+    );
+  };
+}
