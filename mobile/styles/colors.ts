@@ -18,6 +18,8 @@ export const lightColors = {
   danger: '#C62828',
   onDanger: '#FFFFFF',
   pressed: '#E6EAEC',
+  /** Behind a value that changed a moment ago. */
+  changed: '#FFF6D6',
   inverse: '#22292D',
   onInverse: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.5)',
@@ -52,6 +54,7 @@ export const darkColors: Colors = {
   danger: '#FF8A80',
   onDanger: '#3B0906',
   pressed: '#303335',
+  changed: '#332C14',
   inverse: '#ECEDEE',
   onInverse: '#11181C',
   backdrop: 'rgba(0, 0, 0, 0.7)',

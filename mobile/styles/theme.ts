@@ -16,7 +16,7 @@ const themes: Record<Theme['scheme'], Theme> = {
 
 const deviceTheme = () => themes[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
 
-// One listener for the app. On the web, `useColorScheme` subscribes again on each render of each text.
+// One listener for the app, where `useColorScheme` would add one for each text and icon.
 const useThemeStore = create(() => ({ theme: deviceTheme() }));
 Appearance.addChangeListener(() => useThemeStore.setState({ theme: deviceTheme() }));
 const selectTheme = (state: { theme: Theme }) => state.theme;

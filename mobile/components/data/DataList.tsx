@@ -25,7 +25,7 @@ interface DataListProps<Item> {
   items: readonly Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactElement | null;
   keyOf: (item: Item) => string;
-  empty: EmptyStateProps;
+  empty: EmptyStateProps | ReactElement;
   /** Scrolls with the rows: search, filters, a summary. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -90,7 +90,15 @@ export function DataList<Item>(props: DataListProps<Item>) {
           )
         }
         ListHeaderComponent={header ? <View style={flush ? styles.flushHeader : styles.header}>{header}</View> : null}
-        ListEmptyComponent={query.isLoading || failed ? <MissingData query={query} /> : <EmptyState {...empty} />}
+        ListEmptyComponent={
+          query.isLoading || failed ? (
+            <MissingData query={query} />
+          ) : 'title' in empty ? (
+            <EmptyState {...empty} />
+          ) : (
+            empty
+          )
+        }
         ListFooterComponent={
           <View style={[styles.footer, add && styles.underAddButton]}>
             {query.isFetchingNextPage && <Loading small />}

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ProductIcon } from '@/components/catalog/ProductIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { useProductName } from '@/hooks/catalog/useProductName';
+import { useFavourites } from '@/hooks/market/useFavourites';
+import { useGroupSummary } from '@/hooks/market/useGroupSummary';
+import { useProductOffers } from '@/hooks/market/useProductOffers';
+import type { OfferSieve } from '@/stores/market/matching';
+import { makeStyles } from '@/styles/theme';
+import { openCompare } from './links';
+
+export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { productId: string; sieve: OfferSieve }) {
+  const { t } = useTranslation('market');
+  const styles = useStyles();
+  const product = useProductName()(productId);
+  const { counts, range } = useGroupSummary(useProductOffers(productId, sieve));
+  const { favourites, toggle } = useFavourites();
+  const pinned = favourites.includes(productId);
+  return (
+    <View testID="product-group" style={styles.header}>
+      <Touchable
+        aria-label={t('group.compareProduct', { product })}
+        accessibilityHint={`${counts}, ${range}`}
+        onPress={() => openCompare(productId)}
+        style={styles.link}
+      >
+        <ProductIcon productId={productId} size={32} />
+        <View style={styles.text}>
+          <View style={styles.line}>
+            <AppText variant="strong" weight="bold" numberOfLines={1} grow>
+              {product}
+            </AppText>
+            <AppText variant="caption" weight="semibold" color="accent">
+              {t('group.compare')}
+            </AppText>
+            <Icon name="chevron-right" size={16} />
+          </View>
+          <View style={[styles.line, styles.figures]}>
+            <AppText variant="caption" color="secondary">
+              {counts}
+            </AppText>
+            <AppText variant="caption" weight="semibold" figures>
+              {range}
+            </AppText>
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        icon={pinned ? 'star' : 'star-border'}
+        color={pinned ? 'accent' : 'secondary'}
+        label={t(pinned ? 'group.unpin' : 'group.pin', { product })}
+        onPress={() => toggle(productId)}
+      />
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  figures: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.xs },
+}));

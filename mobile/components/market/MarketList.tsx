@@ -1,0 +1,66 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { DataList } from '@/components/data/DataList';
+import { useMarketLines } from '@/hooks/market/useMarketLines';
+import { useMarketStatus } from '@/hooks/market/useMarketStatus';
+import { useScrollAnchor } from '@/hooks/market/useScrollAnchor';
+import type { MarketLine } from '@/stores/market/groups';
+import { useIsWide } from '@/styles/theme';
+import { FoldRow } from './FoldRow';
+import { GroupHeader } from './GroupHeader';
+import { MarketEmpty, NoMatch } from './MarketEmpty';
+import { MarketFinder } from './MarketFinder';
+import { OfferRow } from './OfferRow';
+import { StatCards } from './StatCards';
+
+const keyOf = (line: MarketLine) => line.key;
+const typeOf = (line: MarketLine) => line.type;
+
+// Made once: they read their own state, and need not be drawn again with the list.
+const cards = <StatCards />;
+const finder = <MarketFinder />;
+
+export function MarketList() {
+  const wide = useIsWide();
+  const status = useMarketStatus();
+  const { lines, headers, sieve, handWatchers, toggleFold, marketIsEmpty } = useMarketLines();
+  const list = useRef<FlashListRef<MarketLine>>(null);
+
+  const toggle = useCallback(
+    async (productId: string, folding: boolean) => {
+      // Folding a long group from its end would leave the reader far below it.
+      const index =
+        list.current?.props.data?.findIndex((line) => line.type === 'group' && line.productId === productId) ?? 0;
+      if (folding && index < (list.current?.getFirstVisibleIndex() ?? 0)) await list.current?.scrollToIndex({ index });
+      toggleFold(productId);
+    },
+    [toggleFold],
+  );
+
+  const renderLine = (line: MarketLine) => {
+    if (line.type === 'offer') return <OfferRow listed={line.offer} wide={wide} />;
+    if (line.type === 'group') return <GroupHeader productId={line.productId} sieve={sieve} />;
+    return <FoldRow productId={line.productId} hidden={line.hidden} onToggle={toggle} />;
+  };
+
+  return (
+    <DataList
+      flush
+      hideBanner
+      hideRefreshButton
+      testID="market-list"
+      query={status}
+      items={lines}
+      keyOf={keyOf}
+      renderItem={renderLine}
+      empty={marketIsEmpty ? <MarketEmpty /> : <NoMatch />}
+      header={
+        <>
+          {cards}
+          {!marketIsEmpty && finder}
+        </>
+      }
+      listProps={{ ref: list, getItemType: typeOf, stickyHeaderIndices: headers, ...useScrollAnchor(handWatchers) }}
+    />
+  );
+}

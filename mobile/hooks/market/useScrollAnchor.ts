@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { useSteadyMarket } from './useSteadyMarket';
+
+/** Far enough down for the search box to be out of sight. */
+const ANCHOR_FROM = 160;
+
+/**
+ * List props that keep the visible rows still when offers join or leave above them. At the top it is off, or a
+ * changed search would scroll to wherever its former first row went.
+ */
+export function useScrollAnchor(handWatchers: ReturnType<typeof useSteadyMarket>['handWatchers']) {
+  const [anchored, setAnchored] = useState(false);
+  return {
+    ...handWatchers,
+    maintainVisibleContentPosition: { disabled: !anchored },
+    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
+      handWatchers.onScroll();
+      setAnchored(event.nativeEvent.contentOffset.y > ANCHOR_FROM);
+    },
+  };
+}
