@@ -1,5 +1,9 @@
 import type { Migration } from '../types';
 
+// An order's row is mostly its snapshot. Each side's index holds all that the history filters by or adds up.
+const HISTORY_ORDER = 'status, delivery_date, id';
+const HISTORY_FACTS = 'product_id, currency, accepted_packages, price, net_weight_grams, search_key';
+
 export const orders: Migration = ({ text }) => [
   `create table orders (
     id ${text} not null primary key,
@@ -24,6 +28,6 @@ export const orders: Migration = ({ text }) => [
     snapshot ${text} not null,
     history ${text} not null
   )`,
-  'create index orders_buyer on orders (buyer_company_id, delivery_date, id)',
-  'create index orders_supplier on orders (supplier_company_id, delivery_date, id)'
+  `create index orders_buyer on orders (buyer_company_id, ${HISTORY_ORDER}, supplier_company_id, ${HISTORY_FACTS})`,
+  `create index orders_supplier on orders (supplier_company_id, ${HISTORY_ORDER}, buyer_company_id, ${HISTORY_FACTS})`,
 ];

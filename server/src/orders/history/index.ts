@@ -1,0 +1,3 @@
+import type { Feature } from '../../platform/services';
+
+export const orderHistory: Feature = () => undefined;

@@ -1,0 +1,67 @@
+import { otherSide, SIDES, type Side } from '@fruit/domain/accounts/roles';
+import type { OrderFilters } from '@fruit/domain/orders/history';
+import type { OrderStatus } from '@fruit/domain/orders/status';
+import { searchWords } from '@fruit/domain/text';
+import { sql, type SqlBool } from 'kysely';
+import type { Db } from '../../platform/database/types';
+import { outsideOwnName } from './search-key';
+
+const MAX_WORDS = 12;
+const AFTER_EVERY_DATE = '9999';
+
+export const companyColumn = (side: Side) => `${side}_company_id` as const;
+export const partnerColumn = (side: Side) => companyColumn(otherSide(side));
+export const sidesIn = ({ side }: Pick<OrderFilters, 'side'>): readonly Side[] => (side ? [side] : SIDES);
+
+/** The values that a filter binds. Which of them are present decides the query's text; what they are does not. */
+export interface ScopeValues {
+  companyId: string;
+  from: string;
+  to: string;
+  partnerId?: string;
+  productId?: string;
+  [pattern: `${Side}Word${number}`]: string;
+}
+
+export interface ScopeShape {
+  byPartner: boolean;
+  byProduct: boolean;
+  words: number;
+}
+
+export interface Scope {
+  shape: ScopeShape;
+  values: ScopeValues;
+}
+
+export function scopeOf(companyId: string, filters: OrderFilters): Scope {
+  const { from = '', to = AFTER_EVERY_DATE, partnerId, productId, q = '' } = filters;
+  const words = searchWords(q).slice(0, MAX_WORDS);
+  const values: ScopeValues = { companyId, from, to, partnerId, productId };
+  words.forEach((word, index) => {
+    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
+    for (const side of SIDES) values[`${side}Word${index}`] = outsideOwnName(side, pattern);
+  });
+  return { values, shape: { byPartner: !!partnerId, byProduct: !!productId, words: words.length } };
+}
+
+/**
+ * The orders of one side and status from the first date on. They are one run of that side's index, which holds every
+ * column that is filtered or added up, so no order's row is read to find it.
+ */
+export function runOf(db: Db, { shape, values }: Scope, side: Side, status: OrderStatus) {
+  let query = db
+    .selectFrom('orders')
+    .where(companyColumn(side), '=', values.companyId)
+    .where('status', '=', sql.lit(status))
+    .where('delivery_date', '>=', values.from);
+  if (shape.byPartner) query = query.where(partnerColumn(side), '=', sql.val(values.partnerId as string));
+  if (shape.byProduct) query = query.where('product_id', '=', sql.val(values.productId as string));
+  for (let index = 0; index < shape.words; index++) {
+    query = query.where(sql<SqlBool>`search_key like ${values[`${side}Word${index}`]} escape '!'`);
+  }
+  return query;
+}
+
+export const wholeRunOf = (db: Db, scope: Scope, side: Side, status: OrderStatus) =>
+  runOf(db, scope, side, status).where('delivery_date', '<=', scope.values.to);
