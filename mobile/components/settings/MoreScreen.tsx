@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/layout/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { Badge } from '@/components/ui/Badge';
+import { RoleBadge } from '@/components/team/RoleBadge';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Segmented';
 import { useCompany, useMember } from '@/hooks/session';
@@ -19,11 +19,7 @@ export function MoreScreen({ side }: { side: Side }) {
 
   return (
     <Screen>
-      <Card
-        title={company.name}
-        subtitle={member.displayName}
-        badge={<Badge tone="accent" label={t(`common:roles.${member.role}`)} />}
-      >
+      <Card title={company.name} subtitle={member.displayName} badge={<RoleBadge role={member.role} />}>
         {member.role === 'admin' && (
           <Segmented
             label={t('more.side')}

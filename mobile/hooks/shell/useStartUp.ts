@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { showLanguage } from '@/locales/i18n';
+import '@/services/files/kept';
 import { watchNetwork } from '@/services/network';
 import { useSession } from '@/stores/session';
 import { fontAssets } from '@/styles/fonts';
