@@ -1,1 +1,15 @@
-export const partnerErrors = {} as const;
+export const partnerErrors = {
+  own_company: 'A company cannot trade with itself.',
+  already_linked: 'You are already linked with this company.',
+  already_requested: 'Your request is already waiting for their answer.',
+  link_moved_on: 'This link has changed meanwhile, so that step is no longer possible.',
+  own_request: 'Only the other company can answer your request.',
+  no_addresses: 'No e-mail address was found in this text.',
+  unreadable_address: '“{{text}}” is not an e-mail address. Correct or remove it.',
+  too_many_addresses: 'These are {{found}} addresses. Invite at most {{max}} at a time.',
+  too_many_invitations: 'A company can send {{max}} invitations in 24 hours, and yours has {{left}} left.',
+  invited_too_often: '{{email}} has had {{max}} invitations from you in 24 hours. Try again tomorrow.',
+  invitation_closed: 'This invitation was already answered or withdrawn.',
+  invitation_expired: 'This invitation has expired. Ask for a new one.',
+  unknown_company_link: 'This company link has been replaced or never existed. Ask for the current one.',
+} as const;

@@ -1,0 +1,51 @@
+import { idParams } from '@fruit/domain/fields';
+import { pageOf } from '@fruit/domain/paging';
+import { linkQuery, linkRequest, linkStatusChange, partnerLink } from '@fruit/domain/partners/links';
+import { termsInput } from '@fruit/domain/partners/terms';
+import type { Api } from '../platform/http/api';
+import type { Services } from '../platform/services';
+import { transact } from '../platform/transaction';
+import { listLinks, readLink } from './link.queries';
+import { requestLink, setLinkStatus } from './links';
+import { setTerms } from './terms';
+
+export function linkRoutes(api: Api, services: Services): void {
+  const oneLink = { params: idParams, response: { 200: partnerLink } };
+
+  api.get(
+    '/partner-links',
+    { schema: { querystring: linkQuery, response: { 200: pageOf(partnerLink) } } },
+    ({ actor, query }) => listLinks(services.db, actor, query),
+  );
+
+  api.get('/partner-links/:id', { schema: oneLink }, ({ actor, params }) => readLink(services.db, actor, params.id));
+
+  api.post(
+    '/partner-links',
+    { config: { access: 'admin' }, schema: { body: linkRequest, response: { 201: partnerLink } } },
+    async ({ actor, body }, reply) =>
+      reply
+        .code(201)
+        .send(await transact(services, async (tx) => readLink(tx.db, actor, await requestLink(tx, actor, body)))),
+  );
+
+  api.patch(
+    '/partner-links/:id/status',
+    { config: { access: 'admin' }, schema: { ...oneLink, body: linkStatusChange } },
+    ({ actor, params, body }) =>
+      transact(services, async (tx) => {
+        await setLinkStatus(tx, actor, params.id, body.status);
+        return readLink(tx.db, actor, params.id);
+      }),
+  );
+
+  api.put(
+    '/partner-links/:id/terms',
+    { config: { access: 'supplier' }, schema: { ...oneLink, body: termsInput } },
+    ({ actor, params, body }) =>
+      transact(services, async (tx) => {
+        await setTerms(tx, actor, params.id, body);
+        return readLink(tx.db, actor, params.id);
+      }),
+  );
+}

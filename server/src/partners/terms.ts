@@ -1,0 +1,44 @@
+import type { Terms, TermsInput } from '@fruit/domain/partners/terms';
+import type { Actor } from '../platform/callers';
+import { toJsonText } from '../platform/json-text';
+import { forbidden } from '../platform/refusals';
+import type { Tx } from '../platform/transaction';
+import { changeLink, tellPartner } from './link-changes';
+import { lockLinksOf, lockOwnLink } from './link.queries';
+
+/** Equal terms give equal text, however they were written. */
+const visibleTerms = (input: TermsInput): Terms => ({
+  incoterm: input.incoterm ?? null,
+  place: input.place || null,
+  paymentDays: input.paymentDays ?? null,
+  deliveryWeekdays: input.deliveryWeekdays?.length ? [...new Set(input.deliveryWeekdays)].sort() : null,
+  cutoffTime: input.cutoffTime ?? null,
+  minimumPackages: input.minimumPackages ?? null,
+});
+
+export async function setTerms(tx: Tx, actor: Actor, id: string, input: TermsInput): Promise<void> {
+  const before = await lockOwnLink(tx.db, actor.companyId, id);
+  if (before.supplier_company_id !== actor.companyId) throw forbidden();
+  const terms = visibleTerms(input);
+  const text = toJsonText(terms);
+  const adjustment = { adjustment_basis_points: Math.round((input.priceAdjustmentPercent ?? 0) * 100) };
+
+  if (text !== before.terms) {
+    const link = await changeLink(tx, before, {
+      ...adjustment,
+      terms: text,
+      incoterm: terms.incoterm,
+      terms_version: before.terms_version + 1,
+    });
+    if (link.status === 'active') await tellPartner(tx, link, 'supplier', 'termsChanged');
+  } else if (adjustment.adjustment_basis_points !== before.adjustment_basis_points) {
+    // To the buyer this is only a change of prices.
+    await changeLink(tx, before, adjustment);
+  }
+}
+
+/** An order copies both companies' identities, so a change of either is a change of terms. */
+export async function renewTermsOf(tx: Tx, companyId: string): Promise<void> {
+  for (const link of await lockLinksOf(tx.db, companyId))
+    await changeLink(tx, link, { terms_version: link.terms_version + 1 });
+}
