@@ -1,3 +1,36 @@
 import type en from '../en/supplierCards';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Ficha del proveedor',
+  edit: 'Editar ficha',
+  private: 'Compartida con su equipo. El proveedor nunca la ve.',
+  empty: 'Aún no hay contactos ni estrategia.',
+  editedBy: 'Editada por {{name}}, {{when}}',
+  contacts: 'Contactos',
+  contact: 'Contacto {{number}}',
+  addContact: 'Añadir un contacto',
+  removeContact: 'Quitar el contacto {{number}}',
+  name: 'Nombre',
+  role: 'Cargo',
+  phone: 'Teléfono',
+  email: 'Correo',
+  call: 'Llamar a {{name}}',
+  mail: 'Escribir a {{name}}',
+  noApp: 'Ninguna aplicación de este dispositivo puede hacerlo.',
+  strategy: 'Estrategia de compra',
+  targetPricePerKg: 'Precio objetivo',
+  targetField: 'Precio objetivo ({{currency}} por kg)',
+  monthlyVolumeKg: 'Objetivo de volumen mensual',
+  volumeField: 'Objetivo de volumen mensual (kg)',
+  notes: 'Notas',
+  saved: 'Guardado para todo su equipo.',
+  savedTogether: 'Guardado, junto con lo que {{name}} cambió entretanto.',
+  notAllowed: 'Solo los administradores y los compradores editan la ficha de un proveedor.',
+  clash: {
+    title: '{{name}} ha cambiado lo mismo entretanto',
+    message: 'Lo que ha escrito se conserva. Revíselo y guarde de nuevo.',
+    bothKept: '{{part}}: el formulario incluye también su versión.',
+    theirs: '{{part}}: ha guardado {{value}}.',
+    cleared: '{{part}}: lo ha quitado.',
+  },
+} satisfies typeof en;

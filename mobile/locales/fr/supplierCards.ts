@@ -1,3 +1,36 @@
 import type en from '../en/supplierCards';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Fiche fournisseur',
+  edit: 'Modifier la fiche',
+  private: 'Partagée avec votre équipe. Le fournisseur ne la voit jamais.',
+  empty: 'Pas encore de contact ni de stratégie.',
+  editedBy: 'Modifiée par {{name}}, {{when}}',
+  contacts: 'Contacts',
+  contact: 'Contact {{number}}',
+  addContact: 'Ajouter un contact',
+  removeContact: 'Retirer le contact {{number}}',
+  name: 'Nom',
+  role: 'Fonction',
+  phone: 'Téléphone',
+  email: 'E-mail',
+  call: 'Appeler {{name}}',
+  mail: 'Écrire à {{name}}',
+  noApp: 'Aucune application de cet appareil ne peut le faire.',
+  strategy: 'Stratégie d’achat',
+  targetPricePerKg: 'Prix cible',
+  targetField: 'Prix cible ({{currency}} par kg)',
+  monthlyVolumeKg: 'Objectif de volume mensuel',
+  volumeField: 'Objectif de volume mensuel (kg)',
+  notes: 'Notes',
+  saved: 'Enregistré pour toute votre équipe.',
+  savedTogether: 'Enregistré, avec ce que {{name}} a modifié entre-temps.',
+  notAllowed: 'Seuls les administrateurs et les acheteurs modifient la fiche d’un fournisseur.',
+  clash: {
+    title: '{{name}} a modifié la même chose entre-temps',
+    message: 'Votre saisie est conservée. Vérifiez-la et enregistrez de nouveau.',
+    bothKept: '{{part}} : le formulaire contient aussi sa version.',
+    theirs: '{{part}} : sa valeur est {{value}}.',
+    cleared: '{{part}} : sa version l’a retiré.',
+  },
+} satisfies typeof en;

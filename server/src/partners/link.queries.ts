@@ -72,7 +72,7 @@ export async function readLink(db: Db, viewer: Viewer, id: string): Promise<Part
   return presentLink(found(row), viewer);
 }
 
-const linkCursor = z.tuple([field.id]);
+export const idCursor = z.tuple([field.id]);
 
 export async function listLinks(
   db: Db,
@@ -80,7 +80,7 @@ export async function listLinks(
   { side, status, cursor, limit }: LinkQuery,
 ): Promise<Page<PartnerLink>> {
   let query = selectLinks(db, viewer.companyId);
-  const after = decodeCursor(cursor, linkCursor);
+  const after = decodeCursor(cursor, idCursor);
   if (side) query = query.where(`${side}_company_id`, '=', viewer.companyId);
   if (status) query = query.where('status', '=', status);
   if (after) query = query.where('partner_links.id', '>', after[0]);

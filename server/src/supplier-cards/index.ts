@@ -1,3 +1,1 @@
-import type { Feature } from '../platform/services';
-
-export const supplierCards: Feature = () => undefined;
+export { supplierCardRoutes as supplierCards } from './routes';
