@@ -1,0 +1,1 @@
+export { QuickEdit as default } from '@/components/offers/QuickEdit';

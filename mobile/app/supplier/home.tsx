@@ -1,0 +1,1 @@
+export { SupplierHome as default } from '@/components/offers/SupplierHome';

@@ -1,0 +1,44 @@
+import type { OwnOffer } from '@fruit/domain/offers/schema';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import type { GridColumn } from '@/utils/quick-edit';
+
+/** Moves the focus down a column of a virtualized grid, in which the next row may not be drawn yet. */
+export function useGridFocus() {
+  const listRef = useRef<FlashListRef<OwnOffer>>(null);
+  const inputs = useRef(new Map<string, TextInput>());
+  const awaited = useRef<string>(undefined);
+
+  const focus = useMemo(
+    () => ({
+      register(offerId: string, column: GridColumn, input: TextInput) {
+        const cell = `${offerId} ${column}`;
+        inputs.current.set(cell, input);
+        if (awaited.current === cell) {
+          awaited.current = undefined;
+          input.focus();
+        }
+        return () => void (inputs.current.get(cell) === input && inputs.current.delete(cell));
+      },
+      moveDown(offerId: string, column: GridColumn) {
+        const rows = listRef.current?.props.data ?? [];
+        const index = rows.findIndex(({ id }) => id === offerId) + 1;
+        const next = rows[index];
+        if (!next) return Keyboard.dismiss();
+        const cell = `${next.id} ${column}`;
+        const input = inputs.current.get(cell);
+        awaited.current = input ? undefined : cell;
+        // What is typed before the next row is drawn must not be added to this one.
+        if (input) input.focus();
+        else inputs.current.get(`${offerId} ${column}`)?.blur();
+        const top = listRef.current?.getLayout(Math.max(0, index - 2))?.y ?? 0;
+        listRef.current?.scrollToOffset({ offset: top, animated: false });
+      },
+    }),
+    [],
+  );
+  return { listRef, focus };
+}
+
+export type GridFocus = ReturnType<typeof useGridFocus>['focus'];

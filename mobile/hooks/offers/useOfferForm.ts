@@ -1,0 +1,74 @@
+import { offerInput, type OfferInput } from '@fruit/domain/offers/input';
+import type { OwnOffer } from '@fruit/domain/offers/schema';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '@/services/api-error';
+import { changeOffer, createOffer } from '@/services/own-offers';
+import { showToast } from '@/stores/toast';
+import { blankOfferValues, changedFields, duplicateValues, OFFER_NUMBER_FIELDS, offerValues, stockText, toOfferInput } from '@/utils/offer-form';
+import { standingOf } from '@/utils/own-offers';
+import { useCompany } from '../session';
+import { useApiForm } from '../useApiForm';
+import { rememberOwnOffers } from './useOwnOffers';
+
+export interface OfferFormSource {
+  /** The offer that is being edited, as it is now. */
+  offer?: OwnOffer;
+  /** The offer of which a new one starts as a copy. */
+  original?: OwnOffer;
+}
+
+export const leaveToHome = () => (router.canGoBack() ? router.back() : router.replace('/supplier/home'));
+
+export function useOfferForm({ offer, original }: OfferFormSource) {
+  const { t } = useTranslation('offers');
+  const { currency } = useCompany();
+  const [defaultValues] = useState(() => (offer ? offerValues(offer) : original ? duplicateValues(original) : blankOfferValues(currency)));
+  const [isExpired] = useState(() => offer !== undefined && standingOf(offer, Date.now()) === 'expired');
+  /** The offer as the form shows it to have been, against which changes are found. */
+  const opened = useRef(offer);
+  const savingAs = useRef<'draft' | 'live'>('live');
+
+  function send(input: OfferInput, idempotencyKey: string): Promise<OwnOffer> {
+    if (!opened.current) return createOffer(input, idempotencyKey);
+    const changes = changedFields(input, opened.current);
+    const renews = input.validUntil === undefined || (isExpired && changes.validUntil === undefined);
+    return changeOffer(opened.current.id, renews ? { ...changes, renew: true } : changes);
+  }
+
+  const apiForm = useApiForm({
+    schema: offerInput,
+    defaultValues,
+    numbers: OFFER_NUMBER_FIELDS,
+    blankNumber: null,
+    toInput: (values) => toOfferInput(values, savingAs.current),
+    fieldOfCode: { sku_taken: 'sku', stock_changed: 'availablePackages' },
+    submit: (input, { idempotencyKey }) => send(input, idempotencyKey),
+    onSuccess: (saved) => {
+      rememberOwnOffers([saved]);
+      const isNewlyLive = saved.status === 'live' && opened.current?.status !== 'live';
+      showToast(t(saved.status === 'draft' ? 'done.draft' : isNewlyLive ? 'done.publish' : 'done.save'));
+      leaveToHome();
+    },
+    onError: (error) => {
+      // The message tells the new stock, so saving again is a decision taken on it.
+      if (!(error instanceof ApiError) || error.code !== 'stock_changed' || !opened.current) return;
+      opened.current = { ...opened.current, availablePackages: Number(error.params.available) };
+    },
+  });
+
+  const followStock = useEffectEvent(() => {
+    const { form } = apiForm;
+    if (!offer || !opened.current || form.getValues('availablePackages') !== stockText(opened.current)) return;
+    opened.current = { ...opened.current, availablePackages: offer.availablePackages };
+    form.resetField('availablePackages', { defaultValue: stockText(offer) });
+  });
+  useEffect(() => followStock(), [offer?.availablePackages]);
+
+  const saveAs = (status: 'draft' | 'live') => () => {
+    savingAs.current = status;
+    void apiForm.submit();
+  };
+  return { ...apiForm, isExpired, save: saveAs('live'), saveDraft: saveAs('draft') };
+}
