@@ -1,4 +1,5 @@
-export type ActivitySubject = 'link' | 'order' | 'thread' | 'tender';
+export const ACTIVITY_SUBJECTS = ['link', 'order', 'thread', 'tender'] as const;
+export type ActivitySubject = (typeof ACTIVITY_SUBJECTS)[number];
 
 /** What each kind of inbox item opens, and whether it is also mailed. */
 export const ACTIVITY_KINDS = {

@@ -6,4 +6,7 @@ export const accountErrors = {
   already_in_company: 'You already belong to a company.',
   company_not_closable: 'Only the sole member of a company with no orders can close it.',
   last_admin: 'The last admin cannot leave or be demoted.',
+  already_member: 'This person is already in your team.',
+  invite_closed: 'This invitation has been revoked or used.',
+  too_many_invites: 'A company can send {{max}} team invitations a day. Try again tomorrow.',
 } as const;

@@ -8,4 +8,7 @@ export default {
   already_in_company: 'Ya pertenece a una empresa.',
   company_not_closable: 'Solo el único miembro de una empresa sin pedidos puede cerrarla.',
   last_admin: 'El último administrador no puede irse ni cambiar de rol.',
+  already_member: 'Esta persona ya está en su equipo.',
+  invite_closed: 'Esta invitación se ha revocado o ya se ha usado.',
+  too_many_invites: 'Una empresa puede enviar {{max}} invitaciones de equipo al día. Inténtelo mañana.',
 } satisfies Record<keyof typeof accountErrors, string>;

@@ -8,4 +8,7 @@ export default {
   already_in_company: 'Vous appartenez déjà à une entreprise.',
   company_not_closable: 'Seul l’unique membre d’une entreprise sans commandes peut la fermer.',
   last_admin: 'Le dernier administrateur ne peut ni partir ni changer de rôle.',
+  already_member: 'Cette personne fait déjà partie de votre équipe.',
+  invite_closed: 'Cette invitation a été révoquée ou utilisée.',
+  too_many_invites: 'Une entreprise peut envoyer {{max}} invitations d’équipe par jour. Réessayez demain.',
 } satisfies Record<keyof typeof accountErrors, string>;

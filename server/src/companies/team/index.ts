@@ -1,3 +1,1 @@
-import type { Feature } from '../../platform/services';
-
-export const team: Feature = () => undefined;
+export { teamRoutes as team } from './routes';
