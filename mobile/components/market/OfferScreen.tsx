@@ -1,0 +1,100 @@
+import type { Offer } from '@fruit/domain/offers/schema';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/data/EmptyState';
+import { QueryState } from '@/components/data/QueryState';
+import { MenuRow } from '@/components/layout/MenuRow';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Row, Stack } from '@/components/ui/Stack';
+import { useProductName } from '@/hooks/catalog/useProductName';
+import { useCanOrder } from '@/hooks/market/useCanOrder';
+import { useGroupSummary } from '@/hooks/market/useGroupSummary';
+import { useOffer } from '@/hooks/market/useOffer';
+import { useProductOffers } from '@/hooks/market/useProductOffers';
+import { openCompare, openOrderSheet } from './links';
+import { MarketBanners } from './MarketBanners';
+import { OfferGoods } from './OfferGoods';
+import { OfferHeadline } from './OfferHeadline';
+import { PriceCheck } from './PriceCheck';
+
+function OfferButtons({ offerId, available }: { offerId: string; available: boolean }) {
+  const { t } = useTranslation('market');
+  const disabled = !useCanOrder() || !available;
+  return (
+    <Row gap="md">
+      <Button
+        flex={2}
+        variant="outline"
+        label={t('negotiate')}
+        disabled={disabled}
+        onPress={() => router.push({ pathname: '/threads/new', params: { offerId } })}
+      />
+      <Button
+        flex={3}
+        icon="add-shopping-cart"
+        label={t('order')}
+        disabled={disabled}
+        onPress={() => openOrderSheet(offerId)}
+      />
+    </Row>
+  );
+}
+
+function OfferLinks({ offer }: { offer: Offer }) {
+  const { t } = useTranslation('market');
+  const product = useProductName()(offer.productId);
+  const { counts } = useGroupSummary(useProductOffers(offer.productId));
+  return (
+    <Stack gap="sm">
+      <MenuRow
+        icon="contacts"
+        label={t('supplierCard')}
+        detail={offer.supplierName}
+        onPress={() => router.push(`/partners/${offer.supplierCompanyId}?side=buyer`)}
+      />
+      <MenuRow
+        icon="compare-arrows"
+        label={t('group.compareProduct', { product })}
+        detail={counts}
+        onPress={() => openCompare(offer.productId)}
+      />
+    </Stack>
+  );
+}
+
+export function OfferScreen({ id }: { id: string }) {
+  const { t } = useTranslation('market');
+  const query = useOffer(id);
+  const { available } = query;
+  if (query.withdrawn) {
+    return (
+      <Screen title={t('detail.title')}>
+        <EmptyState
+          icon="remove-shopping-cart"
+          title={t('detail.withdrawn')}
+          message={t('detail.withdrawnHint')}
+          action={{ label: t('detail.toMarket'), onPress: () => router.dismissTo('/buyer/market') }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('detail.title')}
+      banner={<MarketBanners />}
+      footer={query.data && <OfferButtons offerId={id} available={available} />}
+    >
+      <QueryState query={query}>
+        {(offer) => (
+          <>
+            <OfferHeadline offer={offer} available={available} />
+            <OfferGoods offer={offer} />
+            <PriceCheck offer={offer} />
+            <OfferLinks offer={offer} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

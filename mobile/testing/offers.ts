@@ -1,0 +1,31 @@
+import type { Offer } from '@fruit/domain/offers/schema';
+
+/** A live offer as a buyer sees it: 10 kg of apples at 12.00. */
+export const anOffer = (fields: Partial<Offer> = {}): Offer => ({
+  id: 'offer',
+  supplierCompanyId: 'supplier',
+  supplierName: 'Vergers du Tarn',
+  productId: 'apple',
+  sku: null,
+  variety: 'Gala',
+  origin: 'FR',
+  caliber: '70/75',
+  packaging: 'Carton',
+  netWeightKg: 10,
+  packagesPerPallet: 100,
+  qualityClass: 'I',
+  organic: false,
+  currency: 'EUR',
+  certificateIds: [],
+  pricePerPackage: 12,
+  previousPricePerPackage: null,
+  pricedAt: '2027-01-06T04:00:00.000Z',
+  availablePackages: 50,
+  status: 'live',
+  validUntil: '2099-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T04:00:00.000Z',
+  version: 1,
+  termsTag: 'tag',
+  incoterm: null,
+  ...fields,
+});
