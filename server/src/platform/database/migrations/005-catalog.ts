@@ -8,6 +8,7 @@ export const catalog: Migration = ({ text }) => [
     name_es ${text} not null,
     synonyms ${text} not null,
     category ${text} not null,
-    icon ${text} not null
-  )`
+    icon ${text} not null,
+    added_by_company_id ${text}
+  )`,
 ];
