@@ -5,8 +5,10 @@ import { download, type DownloadOptions } from '@/services/files/download';
 import type { Progress, RemoteFile } from '@/services/files/types';
 import { showToast } from '@/stores/toast';
 
-/** One download at a time. A toast tells of a failure; leaving the screen stops it. */
-export function useDownload() {
+const toastFailure = (error: unknown) => showToast(errorMessage(error), 'danger');
+
+/** One download at a time. Leaving the screen stops it. */
+export function useDownload(onFailure = toastFailure) {
   const [progress, setProgress] = useState<Progress | null>(null);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -18,7 +20,7 @@ export function useDownload() {
     try {
       await task({ signal, onProgress: setProgress });
     } catch (error) {
-      if (!signal.aborted) showToast(errorMessage(error), 'danger');
+      if (!signal.aborted) onFailure(error);
     }
     running.current = null;
     setProgress(null);

@@ -1,3 +1,61 @@
 import type en from '../en/certificates';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Certificados',
+  types: { certificate: 'Certificado', analysis: 'Análisis' },
+  expired: 'Caducado',
+  validUntil: 'Válido hasta el {{date}}',
+  onDevice: 'Se abre sin conexión',
+  needsConnection: 'No está en este dispositivo. Conéctese para abrirlo.',
+  view: 'Ver',
+  viewNamed: 'Ver {{title}}',
+  download: 'Descargar',
+  downloadNamed: 'Descargar {{title}}',
+  savedToPhotos: 'Guardado en sus fotos.',
+  keptInApp: 'No hay permiso para guardar en sus fotos. El archivo queda en Descargas.',
+  attach: 'Adjuntar un certificado',
+  upload: 'Subir un certificado',
+  loadFailed: 'No se han podido cargar los certificados.',
+  empty: {
+    title: 'Aún no hay certificados.',
+    own: 'Suba certificados y análisis para sus clientes y adjúntelos a sus ofertas.',
+    supplier: 'Los certificados y análisis de un proveedor aparecen aquí mientras estén vinculados.',
+  },
+  form: {
+    file: 'Archivo',
+    chooseFile: 'Elegir un archivo',
+    fileHint: 'PDF, JPEG o PNG, de hasta {{max}} MB.',
+    title: 'Título',
+    type: 'Tipo',
+    product: 'Producto',
+    productHint: 'Déjelo vacío si cubre todos sus productos.',
+    expiresAt: 'Fecha de caducidad',
+    submit: 'Subir',
+    uploading: 'Subiendo…',
+    uploaded: 'Certificado subido.',
+  },
+  remove: {
+    label: 'Quitar {{title}}',
+    question: '¿Quitar «{{title}}»?',
+    effect: 'Desaparece de su lista y de sus ofertas. Los pedidos ya hechos lo conservan.',
+    confirm: 'Quitar',
+  },
+  deleteDownload: {
+    label: 'Eliminar {{title}} de este dispositivo',
+    question: '¿Eliminar «{{title}}» de este dispositivo?',
+    effect: 'Dejará de abrirse sin conexión.',
+    confirm: 'Eliminar',
+  },
+  downloads: {
+    title: 'Descargas',
+    emptyTitle: 'Aún no hay descargas.',
+    emptyMessage:
+      'Los certificados que vea o descargue quedan aquí y se abren sin conexión, hasta que cierre la sesión.',
+  },
+  viewer: {
+    zoomIn: 'Ampliar',
+    zoomOut: 'Reducir',
+    unreadable: 'Este archivo no se puede mostrar aquí',
+    unreadableHint: 'Puede estar dañado o tener contraseña. Descárguelo para probar con otra aplicación.',
+  },
+} satisfies typeof en;

@@ -1,3 +1,23 @@
 import type en from '../en/documents';
 
-export default {} satisfies typeof en;
+export default {
+  page: 'Página',
+  progress: {
+    label: 'Descarga',
+    waiting: 'Preparando el archivo…',
+    received: '{{received}} MB recibidos…',
+    ofTotal: '{{received}} de {{total}} MB',
+  },
+  pdf: { label: 'PDF', describe: 'Obtener este pedido en PDF', fileName: 'Pedido {{number}}' },
+  export: {
+    open: 'Exportar',
+    title: 'Exportar pedidos',
+    intro: 'Una fila por cada pedido que cumple su búsqueda y sus filtros, con sus cifras finales.',
+    xlsx: 'Excel (XLSX)',
+    xlsxHint: 'Para leer y sumar. Hasta {{max, number}} pedidos.',
+    csv: 'CSV',
+    csvHint: 'Para un programa de contabilidad. Sin límite de pedidos.',
+    fileName: 'Pedidos',
+    stop: 'Detener',
+  },
+} satisfies typeof en;

@@ -1,3 +1,1 @@
-import type { Feature } from '../platform/services';
-
-export const certificates: Feature = () => undefined;
+export { certificateRoutes as certificates } from './routes';

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useTheme } from '@/styles/theme';
+
+interface ImageViewerProps {
+  uri: string;
+  label: string;
+  /** 1 fits the width. */
+  zoom: number;
+  onFailure: () => void;
+}
+
+const A4_PROPORTION = 210 / 297;
+
+export function ImageViewer({ uri, label, zoom, onFailure }: ImageViewerProps) {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const [aspectRatio, setAspectRatio] = useState(A4_PROPORTION);
+  return (
+    <View
+      style={{ flex: 1, backgroundColor: colors.panel }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <ScrollView>
+        <ScrollView horizontal>
+          <Image
+            testID="image-viewer"
+            source={{ uri }}
+            accessibilityLabel={label}
+            contentFit="contain"
+            // The library's own cache would outlast a sign-out.
+            cachePolicy="none"
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            onError={onFailure}
+            style={{ width: width * zoom, aspectRatio, backgroundColor: colors.paper }}
+          />
+        </ScrollView>
+      </ScrollView>
+    </View>
+  );
+}
