@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { startServer } from '../src/app';
@@ -13,7 +14,8 @@ function watchAnswers(app, { routes, breaches }) {
     if (schema?.safeParse && typeof payload === 'string' && payload.startsWith('{')) {
       const answer = JSON.parse(payload);
       const { data, error } = schema.safeParse(answer);
-      if (!isDeepStrictEqual(data, answer)) breaches.push(`${request.method} ${request.url}: ${error?.message ?? `undeclared field in ${payload}`}`);
+      if (!isDeepStrictEqual(data, answer))
+        breaches.push(`${request.method} ${request.url}: ${error?.message ?? `undeclared field in ${payload}`}`);
     }
     return payload;
   });
@@ -37,13 +39,21 @@ export function useWorld({ env = {}, demo = false } = {}) {
   async function start(port) {
     const settings = { PORT: port, LOG_LEVEL: 'silent', RATE_LIMIT_PER_MINUTE: '1000000', ...storage.env, ...env };
     world.routes.length = 0;
-    server = await startServer(readConfig(settings, { demo }), { clock, instrument: (app) => watchAnswers(app, world) });
+    server = await startServer(readConfig(settings, { demo }), {
+      clock,
+      instrument: (app) => watchAnswers(app, world),
+    });
     server.services.log.level = 'error';
     Object.assign(world, createTraders({ url: server.url, dataDir: storage.dataDir, now: clock.now }), {
       storage,
       services: server.services,
       runJobs: () => server.services.jobs.runAll(),
-      restart: () => server.close().then(() => start(new URL(server.url).port)),
+      async restart() {
+        await server.close();
+        // Lets the clients see that their kept connections have closed.
+        await sleep(100);
+        await start(new URL(server.url).port);
+      },
     });
   }
 

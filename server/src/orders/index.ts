@@ -1,3 +1,8 @@
 import type { Feature } from '../platform/services';
+import { orderHistory } from './history';
+import { orderRoutes } from './routes';
 
-export const orders: Feature = () => undefined;
+export const orders: Feature = async (api, services) => {
+  await orderRoutes(api, services);
+  await orderHistory(api, services);
+};

@@ -19,10 +19,12 @@ export class Relay {
 
   define<Payload>(name: string, handler: (payload: Payload) => void): (payload: Payload) => void {
     this.handlers.set(name, handler);
-    return (payload) => {
-      handler(payload);
-      if (this.hasPeers && this.outgoing.push([name, payload]) === 1) setTimeout(() => this.flush(), BATCH_MS).unref();
-    };
+    return (payload) => this.send(name, payload);
+  }
+
+  send(name: string, payload: unknown): void {
+    this.handle([name, payload]);
+    if (this.hasPeers && this.outgoing.push([name, payload]) === 1) setTimeout(() => this.flush(), BATCH_MS).unref();
   }
 
   flush(): void {
