@@ -29,6 +29,8 @@ export async function fetchTradeWith(linkId: string, side: Side, partnerId: stri
 export const searchDirectory = (query: Query, signal: AbortSignal) =>
   http.get<Page<DirectoryEntry>>('/companies', { query, signal });
 
+export const fetchDirectoryEntry = (id: string) => http.get<DirectoryEntry>(`/companies/${encodeURIComponent(id)}`);
+
 export const fetchSentInvitations = () => http.all<SentInvitation>('/partner-invitations');
 
 export const fetchOpenInvitations = () => http.all<OpenInvitation>('/partner-invitations/received');

@@ -12,14 +12,9 @@ export interface PastedAddresses {
 const SEPARATORS = /[\s,;:<>()[\]"“”«»|]+/;
 // Mail programs and messengers add marks of direction and of zero width to what is copied from them.
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-const QUOTED_NAME = /"[^"]*"(?=\s*<)/g;
 const LOST_ITS_AT_SIGN = /^[\w.-]+\.(com|net|org|fr|es|eu)$/i;
 
-const wordsOf = (line: string) =>
-  line
-    .replace(QUOTED_NAME, ' ')
-    .split(SEPARATORS)
-    .map((word) => word.replace(/^['‘]|['’.!]$/g, ''));
+const wordsOf = (line: string) => line.split(SEPARATORS).map((word) => word.replace(/^['‘]|['’.!]$/g, ''));
 
 /** Reads addresses as people copy them: from a mail's header, a spreadsheet's column or a message. */
 export function readAddresses(text: string): PastedAddresses {
@@ -30,7 +25,7 @@ export function readAddresses(text: string): PastedAddresses {
     // Beside a bracketed address, or in another column, a domain is a company's name or web site.
     const isBareList = !/[<\t]/.test(line);
     const candidates = wordsOf(line).filter(
-      (word) => word.includes('@') || (isBareList && !word.startsWith('www.') && LOST_ITS_AT_SIGN.test(word)),
+      (word) => /.@|@./.test(word) || (isBareList && !word.startsWith('www.') && LOST_ITS_AT_SIGN.test(word)),
     );
     if (candidates.length === 0 && line.trim() !== '') skipped.push(line.trim());
     for (const word of candidates) {

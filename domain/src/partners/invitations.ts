@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { SIDES } from '../accounts/roles';
 import { receivedInvitation } from '../accounts/session';
 import type { Issue } from '../errors/codes';
-import * as field from '../fields';
 import { failsWith } from '../validation';
 import { readAddresses } from './addresses';
 
@@ -46,5 +45,5 @@ const emails = z.union([pasted, z.array(z.string().max(1000)).max(10 * MAX_ADDRE
   return addresses;
 });
 
-export const invitationInput = z.object({ emails, as: z.enum(SIDES), language: field.language.optional() });
+export const invitationInput = z.object({ emails, as: z.enum(SIDES) });
 export type InvitationInput = z.output<typeof invitationInput>;

@@ -1,4 +1,4 @@
-import type { Parties, Side } from '@fruit/domain/accounts/roles';
+import { otherSide, type Parties, type Side } from '@fruit/domain/accounts/roles';
 import { toTimestamp } from '@fruit/domain/dates';
 import * as field from '@fruit/domain/fields';
 import type { Page } from '@fruit/domain/paging';
@@ -19,6 +19,9 @@ export const sideIn = (link: LinkRow, companyId: string): Side =>
   link.buyer_company_id === companyId ? 'buyer' : 'supplier';
 
 export const companyOn = (link: LinkRow, side: Side): string => link[`${side}_company_id`];
+
+export const partnerOf = (link: LinkRow, companyId: string): string =>
+  companyOn(link, otherSide(sideIn(link, companyId)));
 
 export const involves = (companyId: string) => (link: ExpressionBuilder<Tables, 'partner_links'>) =>
   link.or([link('buyer_company_id', '=', companyId), link('supplier_company_id', '=', companyId)]);

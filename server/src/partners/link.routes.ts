@@ -1,10 +1,12 @@
 import { idParams } from '@fruit/domain/fields';
 import { pageOf } from '@fruit/domain/paging';
+import { linkFigures } from '@fruit/domain/partners/figures';
 import { linkQuery, linkRequest, linkStatusChange, partnerLink } from '@fruit/domain/partners/links';
 import { termsInput } from '@fruit/domain/partners/terms';
 import type { Api } from '../platform/http/api';
 import type { Services } from '../platform/services';
 import { transact } from '../platform/transaction';
+import { readFigures } from './figures.queries';
 import { listLinks, readLink } from './link.queries';
 import { requestLink, setLinkStatus } from './links';
 import { setTerms } from './terms';
@@ -19,6 +21,13 @@ export function linkRoutes(api: Api, services: Services): void {
   );
 
   api.get('/partner-links/:id', { schema: oneLink }, ({ actor, params }) => readLink(services.db, actor, params.id));
+
+  api.get(
+    '/partner-links/:id/figures',
+    { schema: { params: idParams, response: { 200: linkFigures } } },
+    async ({ actor, params }) =>
+      readFigures(services.db, await readLink(services.db, actor, params.id), services.clock.now()),
+  );
 
   api.post(
     '/partner-links',

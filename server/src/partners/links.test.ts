@@ -208,3 +208,17 @@ describe('terms', () => {
     expect(await supplier.ok.get(`/partner-links/${link.id}`)).toEqual(link);
   });
 });
+
+it('lets every member read links, sellers set terms, and only admins manage them', async () => {
+  const { buyer, supplier, link } = await world.pair();
+  const [seller, purchaser] = await Promise.all([
+    world.colleague(supplier, 'supplier'),
+    world.colleague(supplier, 'buyer'),
+  ]);
+  expect(await purchaser.all('/partner-links')).toEqual([link]);
+  expect((await purchaser.put(`/partner-links/${link.id}/terms`, {})).status).toBe(403);
+  expect((await seller.put(`/partner-links/${link.id}/terms`, {})).status).toBe(200);
+  expect((await move(seller, link, 'ended')).status).toBe(403);
+  expect((await purchaser.post('/partner-links', between(supplier, buyer))).status).toBe(403);
+  expect((await seller.post('/company-link')).status).toBe(403);
+});

@@ -1,0 +1,72 @@
+import { otherSide, SIDES } from '@fruit/domain/accounts/roles';
+import type { Actor } from '../platform/callers';
+import type { InvitationRow, LinkRow } from '../platform/database/tables/partners';
+import { conflict, found } from '../platform/refusals';
+import type { Tx } from '../platform/transaction';
+import { emailsOf, sentTo } from './invitation.queries';
+import { announceInvitations } from './inviting';
+import { tellPartner } from './link-changes';
+import { companyOn } from './link.queries';
+import { activate, openLink } from './links';
+
+async function getReceived(tx: Tx, { companyId }: Actor, id: string): Promise<InvitationRow> {
+  const invitation = found(await sentTo(tx.db, companyId).selectAll().where('id', '=', id).executeTakeFirst());
+  if (invitation.status !== 'pending') throw conflict('invitation_closed');
+  if (invitation.expires_at <= tx.now) throw conflict('invitation_expired');
+  return invitation;
+}
+
+async function answer(
+  tx: Tx,
+  actor: Actor,
+  { id, company_id }: InvitationRow,
+  status: 'accepted' | 'declined',
+): Promise<void> {
+  const answered = await tx.db
+    .updateTable('partner_invitations')
+    .set({ status })
+    .where('id', '=', id)
+    .where('status', '=', 'pending')
+    .returning('id')
+    .executeTakeFirst();
+  if (!answered) throw conflict('invitation_closed');
+  announceInvitations(tx, [company_id, actor.companyId]);
+}
+
+/** Gives the id of the link, which is now active. */
+export async function acceptInvitation(tx: Tx, actor: Actor, id: string): Promise<string> {
+  const invitation = await getReceived(tx, actor, id);
+  const { company_id: inviterId, invitee_side: side } = invitation;
+  if (inviterId === actor.companyId) throw conflict('own_company');
+  const [buyerCompanyId, supplierCompanyId] =
+    side === 'buyer' ? [actor.companyId, inviterId] : [inviterId, actor.companyId];
+  const link = await openLink(tx, { buyerCompanyId, supplierCompanyId });
+  await answer(tx, actor, invitation, 'accepted');
+  if (link.status !== 'active') {
+    const active = await activate(tx, link, {
+      requested_by: invitation.invited_by,
+      requested_side: otherSide(side),
+      message: null,
+    });
+    await tellPartner(tx, active, side, 'invitationAccepted');
+  }
+  return link.id;
+}
+
+export async function declineInvitation(tx: Tx, actor: Actor, id: string): Promise<void> {
+  await answer(tx, actor, await getReceived(tx, actor, id), 'declined');
+}
+
+/** An invitation left over from before, to a second address perhaps, must not bring back a link that was ended. */
+export async function revokeInvitationsBehind(tx: Tx, link: LinkRow): Promise<void> {
+  for (const side of SIDES) {
+    await tx.db
+      .updateTable('partner_invitations')
+      .set({ status: 'revoked' })
+      .where('company_id', '=', companyOn(link, otherSide(side)))
+      .where('invitee_side', '=', side)
+      .where('status', '=', 'pending')
+      .where('email', 'in', emailsOf(tx.db, companyOn(link, side)))
+      .execute();
+  }
+}
