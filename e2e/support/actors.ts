@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@fruit/domain/accounts/roles';
 import { addDays } from '@fruit/domain/dates';
+import { createClient } from '../../server/test/client';
 import type { RunningServer } from './server';
 
 export type Person = ReturnType<typeof personOn>;
@@ -11,28 +12,7 @@ export const inDays = (days: number) => addDays(new Date().toISOString().slice(0
 
 /** Someone who calls the API. A refusal throws; paths are given without `/api`. */
 function personOn(server: RunningServer, email: string, token?: string) {
-  const caller = (method: string) => async (path: string, body?: unknown) => {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${server.url}/api${path}`, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-      },
-      body: isJson ? JSON.stringify(body) : body,
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-    return text ? JSON.parse(text) : undefined;
-  };
-  const calls = {
-    get: caller('GET'),
-    post: caller('POST'),
-    put: caller('PUT'),
-    patch: caller('PATCH'),
-    delete: caller('DELETE'),
-  };
-  return { server, email, token, home: '/', ...calls };
+  return { server, email, token, home: '/', ...createClient(server.url, token).ok };
 }
 
 async function asMember(person: Person, home = '/') {

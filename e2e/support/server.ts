@@ -1,11 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { serverEntry } from '../../scripts/lib/build.mjs';
 import { findFreePort } from '../../scripts/lib/ports.mjs';
+import { openOutbox } from '../../server/test/outbox';
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
@@ -17,16 +18,6 @@ async function eventually<Value>(what: string, attempt: () => Promise<Value | un
     if (value !== undefined) return value;
   }
   throw new Error(`Gave up waiting for ${what}.`);
-}
-
-/** Undoes header folding and quoted-printable, so that a test can match a mail's words and links. */
-function readable(mail: string): string {
-  const bytes = mail
-    .replace(/=\r?\n/g, '')
-    .replace(/=([0-9A-F]{2})/g, (_escape, hex) => String.fromCharCode(parseInt(hex, 16)));
-  return Buffer.from(bytes, 'latin1')
-    .toString()
-    .replace(/\r?\n[ \t]+/g, ' ');
 }
 
 /** Runs the built server on a free port, with a data folder of its own. */
@@ -56,26 +47,22 @@ export async function startServer(command: 'serve' | 'demo' = 'serve') {
     });
   }
 
-  const outbox = join(dataDir, 'outbox');
-  const taken = new Set<string>();
+  const mailsTo = openOutbox(dataDir);
+  const taken = new Set();
 
-  /** Waits for a mail to this address that matches and that no earlier call has returned. */
+  /** Waits for a mail to this address that matches and that no earlier call has returned. Gives its subject and text. */
   function nextMail(address: string, pattern = /./) {
     return eventually(`a mail to ${address} that matches ${pattern}`, async () => {
-      for (const file of await readdir(outbox).catch(() => [])) {
-        if (taken.has(file) || !file.endsWith('.eml')) continue;
-        const mail = readable(await readFile(join(outbox, file), 'latin1'));
-        if (!mail.includes(`To: ${address.toLowerCase()}`) || !pattern.test(mail)) continue;
-        taken.add(file);
-        return mail;
+      for (const mail of await mailsTo(address.toLowerCase())) {
+        const content = `${mail.subject}\n\n${mail.text}`;
+        if (taken.has(mail) || !pattern.test(content)) continue;
+        taken.add(mail);
+        return content;
       }
     });
   }
 
-  async function signInCode(address: string) {
-    const subject = /^Subject: (?:=\?UTF-8\?Q\?)?(\d{6,})/m;
-    return subject.exec(await nextMail(address, subject))![1]!;
-  }
+  const signInCode = async (address: string) => (await nextMail(address, /^\d{6,} /)).split(' ')[0]!;
 
   await start();
   return {

@@ -7,6 +7,7 @@ import { Section } from '@/components/layout/Section';
 import { RoleBadge } from '@/components/team/RoleBadge';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Segmented';
+import { useUnreadCount } from '@/hooks/activity/useUnread';
 import { useCompany, useMember } from '@/hooks/session';
 import { HOME_OF, startOverAt } from '@/utils/routes';
 
@@ -14,7 +15,12 @@ export function MoreScreen({ side }: { side: Side }) {
   const { t } = useTranslation(['settings', 'common', 'company']);
   const member = useMember();
   const company = useCompany();
-  const sides = SIDES.map((value) => ({ value, label: t(`common:sides.${value}`) }));
+  const countUnread = useUnreadCount();
+  const sides = SIDES.map((value) => ({
+    value,
+    label: t(`common:sides.${value}`),
+    count: value === side ? 0 : countUnread(value),
+  }));
   const open = (path: string) => () => router.push(path);
 
   return (
@@ -30,18 +36,34 @@ export function MoreScreen({ side }: { side: Side }) {
         )}
       </Card>
       <Section title={t('more.trade')}>
-        <MenuRow icon="forum" label={t('more.negotiations')} onPress={open('/threads')} />
-        <MenuRow icon="gavel" label={t('more.tenders')} onPress={open('/tenders')} />
+        <MenuRow
+          icon="forum"
+          label={t('more.negotiations')}
+          count={countUnread(side, ['thread'])}
+          onPress={open('/threads')}
+        />
+        <MenuRow
+          icon="gavel"
+          label={t('more.tenders')}
+          count={countUnread(side, ['tender'])}
+          onPress={open('/tenders')}
+        />
         {side === 'supplier' && (
           <MenuRow icon="verified" label={t('more.certificates')} onPress={open('/certificates')} />
         )}
-        <MenuRow icon="handshake" label={t('more.partners')} onPress={open('/partners')} />
+        <MenuRow
+          icon="handshake"
+          label={t('more.partners')}
+          count={countUnread(undefined, ['link'])}
+          onPress={open('/partners')}
+        />
       </Section>
       <Section title={t('more.company')}>
         <MenuRow icon="groups" label={t('more.team')} onPress={open('/team')} />
         <MenuRow icon="business" label={t('company:profile.title')} onPress={open('/company')} />
       </Section>
       <Section title={t('more.you')}>
+        <MenuRow icon="download" label={t('more.downloads')} onPress={open('/certificates/downloads')} />
         <MenuRow icon="settings" label={t('title')} onPress={open('/settings')} />
       </Section>
     </Screen>

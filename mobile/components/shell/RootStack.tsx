@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { ConfirmHost } from '@/components/dialogs/ConfirmHost';
 import { IconButton } from '@/components/ui/IconButton';
 import { ToastHost } from '@/components/ui/Toast';
+import { useActivityTracking } from '@/hooks/activity/useUnread';
 import { useLiveSession } from '@/hooks/shell/useLiveSession';
 import { stageNeededBy, useRouteGuard } from '@/hooks/shell/useRouteGuard';
 import { useHeaderOptions } from '@/styles/navigation';
@@ -15,6 +16,7 @@ export function RootStack() {
   const headerOptions = useHeaderOptions();
   useLiveSession();
   useRouteGuard();
+  useActivityTracking();
 
   return (
     <>

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
+import { useUnreadCount } from '@/hooks/activity/useUnread';
 import { useCanAct } from '@/hooks/session';
 import { setSide } from '@/stores/session';
 import { useHeaderOptions } from '@/styles/navigation';
@@ -25,6 +26,16 @@ const ICONS = {
   more: 'menu',
 } as const;
 
+/** What a tab's badge counts, on its own side. Activity counts everything. */
+const SUBJECTS = {
+  market: [],
+  home: [],
+  orders: ['order'],
+  suppliers: ['link'],
+  customers: ['link'],
+  more: ['thread', 'tender'],
+} as const;
+
 const BAR_HEIGHT = 56;
 
 export function SideTabs({ side }: { side: Side }) {
@@ -32,6 +43,7 @@ export function SideTabs({ side }: { side: Side }) {
   const { colors, fonts } = useTheme();
   const headerOptions = useHeaderOptions();
   const insets = useSafeAreaInsets();
+  const countUnread = useUnreadCount();
   const allowed = useCanAct(side);
 
   useFocusEffect(
@@ -57,18 +69,25 @@ export function SideTabs({ side }: { side: Side }) {
         },
       }}
     >
-      {TABS[side].map((name) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title: t(`tabs.${name}`),
-            tabBarLabel: t(`tabs.${name}`),
-            tabBarAccessibilityLabel: t(`tabs.${name}`),
-            tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} size={24} color={focused ? 'accent' : 'secondary'} />,
-          }}
-        />
-      ))}
+      {TABS[side].map((name) => {
+        const label = t(`tabs.${name}`);
+        const number = name === 'activity' ? countUnread() : countUnread(side, SUBJECTS[name]);
+        return (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title: label,
+              tabBarLabel: label,
+              tabBarBadge: number > 99 ? '99+' : number || undefined,
+              tabBarAccessibilityLabel: number > 0 ? t('tabs.unread', { tab: label, number }) : label,
+              tabBarIcon: ({ focused }) => (
+                <Icon name={ICONS[name]} size={24} color={focused ? 'accent' : 'secondary'} />
+              ),
+            }}
+          />
+        );
+      })}
     </Tabs>
   );
 }

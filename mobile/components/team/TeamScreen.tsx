@@ -7,9 +7,11 @@ import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
+import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { useIsAdmin } from '@/hooks/session';
 import { useRemoval, useRevokeInvite, useTeam } from '@/hooks/team/useTeam';
+import { useSession } from '@/stores/session';
 import { formatDate } from '@/utils/dates';
 import { RoleBadge } from './RoleBadge';
 import { InviteDialog, RoleDialog } from './TeamDialogs';
@@ -18,6 +20,7 @@ export function TeamScreen() {
   const { t } = useTranslation('team');
   const team = useTeam();
   const isAdmin = useIsAdmin();
+  const names = useSession(({ invites }) => invites.map(({ companyName }) => companyName).join(', '));
   const [inviting, setInviting] = useState(false);
 
   return (
@@ -25,6 +28,7 @@ export function TeamScreen() {
       title={t('title')}
       footer={isAdmin && <Button icon="person-add" label={t('invite')} onPress={() => setInviting(true)} />}
     >
+      {names ? <Notice message={t('invitedElsewhere', { names })} /> : null}
       <QueryState query={team}>
         {({ members, invites }) => (
           <>

@@ -2,6 +2,7 @@ export default {
   title: 'Team',
   you: '{{name}} (you)',
   invites: 'Invited',
+  invitedElsewhere: '{{names}} invites you to its team. To join it, first leave or close this company.',
   invitedOn: 'Invited on {{date}}',
   invite: 'Invite a colleague',
   sendInvite: 'Send invitation',

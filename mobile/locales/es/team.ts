@@ -4,6 +4,7 @@ export default {
   title: 'Equipo',
   you: '{{name}} (usted)',
   invites: 'Invitados',
+  invitedElsewhere: '{{names}} le invita a su equipo. Para unirse, primero salga de esta empresa o ciérrela.',
   invitedOn: 'Invitación del {{date}}',
   invite: 'Invitar a un compañero',
   sendInvite: 'Enviar invitación',

@@ -4,6 +4,8 @@ export default {
   title: 'Équipe',
   you: '{{name}} (vous)',
   invites: 'Invités',
+  invitedElsewhere:
+    '{{names}} vous invite dans son équipe. Pour la rejoindre, quittez ou fermez d’abord cette entreprise.',
   invitedOn: 'Invitation du {{date}}',
   invite: 'Inviter un collègue',
   sendInvite: 'Envoyer l’invitation',
