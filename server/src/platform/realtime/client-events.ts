@@ -16,9 +16,16 @@ interface ClientEvent {
 export class ClientEvents {
   readonly byName = new Map<string, ClientEvent>();
 
+  /** Stands between every event and its handler. The demo's fault switches replace it. */
+  intercept = (_person: Person | undefined, _name: string, handle: () => Promise<unknown>) => handle();
+
   constructor(private readonly toRefusal: (error: unknown) => Refusal) {}
 
-  on<Schema extends z.ZodType>(name: ClientEventName, schema: Schema, handle: (actor: Actor, payload: z.output<Schema>) => Promise<unknown>): void {
+  on<Schema extends z.ZodType>(
+    name: ClientEventName,
+    schema: Schema,
+    handle: (actor: Actor, payload: z.output<Schema>) => Promise<unknown>,
+  ): void {
     this.byName.set(name, { schema, handle });
   }
 
@@ -30,8 +37,9 @@ export class ClientEvents {
         if (--allowance.left < 0) throw refusal(429, 'too_many_requests');
         const event = this.byName.get(name);
         if (!event) throw notFound();
-        const actor = requireActor(await identify());
-        return { ok: true, data: (await event.handle(actor, parseInput(event.schema, payload))) ?? null };
+        const person = await identify();
+        const handle = () => event.handle(requireActor(person), parseInput(event.schema, payload));
+        return { ok: true, data: (await this.intercept(person, name, handle)) ?? null };
       } catch (error) {
         return { ok: false, ...this.toRefusal(error).body };
       }
