@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/data/EmptyState';
 import { QueryState } from '@/components/data/QueryState';
 import { Button } from '@/components/ui/Button';
-import { useHasSuppliers } from '@/hooks/market/useHasSuppliers';
+import { useActivePartners } from '@/hooks/partners/useLinks';
 import { useCanAct } from '@/hooks/session';
 import { resetFilters } from '@/stores/market/filters';
 import { setSide } from '@/stores/session';
@@ -23,8 +23,8 @@ export function MarketEmpty() {
     onPress: () => router.push('/partners'),
   } as const;
   return (
-    <QueryState query={useHasSuppliers()}>
-      {(linked) => (
+    <QueryState query={useActivePartners('buyer')}>
+      {({ length: linked }) => (
         <EmptyState
           icon={linked ? 'storefront' : 'handshake'}
           title={t(linked ? 'empty.noOffers' : 'empty.noPartners')}

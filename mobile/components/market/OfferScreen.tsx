@@ -1,10 +1,13 @@
 import type { Offer } from '@fruit/domain/offers/schema';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { AttachedCertificates } from '@/components/certificates/AttachedCertificates';
 import { EmptyState } from '@/components/data/EmptyState';
 import { QueryState } from '@/components/data/QueryState';
 import { MenuRow } from '@/components/layout/MenuRow';
 import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { TermsRows } from '@/components/partners/TermsRows';
 import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useProductName } from '@/hooks/catalog/useProductName';
@@ -12,6 +15,7 @@ import { useCanOrder } from '@/hooks/market/useCanOrder';
 import { useGroupSummary } from '@/hooks/market/useGroupSummary';
 import { useOffer } from '@/hooks/market/useOffer';
 import { useProductOffers } from '@/hooks/market/useProductOffers';
+import { useLinkWith } from '@/hooks/partners/useLinks';
 import { openCompare, openOrderSheet } from './links';
 import { MarketBanners } from './MarketBanners';
 import { OfferGoods } from './OfferGoods';
@@ -41,6 +45,18 @@ function OfferButtons({ offerId, available }: { offerId: string; available: bool
   );
 }
 
+/** From the link, which unlike the offer's detail can be read offline. */
+function OfferTerms({ supplierId }: { supplierId: string }) {
+  const { t } = useTranslation('market');
+  const { data: link } = useLinkWith(supplierId, 'buyer');
+  if (!link) return null;
+  return (
+    <Section title={t('detail.terms')} gap="xs">
+      <TermsRows terms={link.terms} timeZone={link.supplierTimeZone} />
+    </Section>
+  );
+}
+
 function OfferLinks({ offer }: { offer: Offer }) {
   const { t } = useTranslation('market');
   const product = useProductName()(offer.productId);
@@ -67,6 +83,7 @@ export function OfferScreen({ id }: { id: string }) {
   const { t } = useTranslation('market');
   const query = useOffer(id);
   const { available } = query;
+  if (query.isOwn) return <Redirect href={`/offers/edit/${id}`} />;
   if (query.withdrawn) {
     return (
       <Screen title={t('detail.title')}>
@@ -91,6 +108,8 @@ export function OfferScreen({ id }: { id: string }) {
             <OfferHeadline offer={offer} available={available} />
             <OfferGoods offer={offer} />
             <PriceCheck offer={offer} />
+            <OfferTerms supplierId={offer.supplierCompanyId} />
+            <AttachedCertificates supplierId={offer.supplierCompanyId} certificateIds={offer.certificateIds} />
             <OfferLinks offer={offer} />
           </>
         )}

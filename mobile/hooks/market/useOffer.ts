@@ -29,7 +29,9 @@ export function useOffer(id: string) {
   }, [answerIsBehind, live?.version, refetch]);
 
   const withdrawn = error instanceof ApiError && error.status === 404;
-  const detail = withdrawn ? undefined : answer;
+  // To its own supplier the server sends an offer in another shape.
+  const isOwn = answer !== undefined && !('terms' in answer);
+  const detail = withdrawn || isOwn ? undefined : answer;
   const data = withdrawn ? undefined : detail && detail.version >= (known?.version ?? 0) ? detail : known;
   const hasLeft = !live && known !== undefined && known.version >= (detail?.version ?? 0);
   return {
@@ -40,6 +42,7 @@ export function useOffer(id: string) {
     available: data?.status === 'live' && !hasLeft,
     /** Deleted, or no longer this buyer's to see. */
     withdrawn,
+    isOwn,
     isLoading: isLoading && data === undefined,
     error,
     refetch,

@@ -3,6 +3,7 @@ import { priceIn, pricePerKg } from '@fruit/domain/units';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useCompany, useUnit } from '@/hooks/session';
+import { useSupplierCard } from '@/hooks/supplier-cards/useSupplierCards';
 import { getLastPurchase, getPriceHistory } from '@/services/market';
 import { exactPricePerKg } from '@/stores/market/figures';
 import { formatDate } from '@/utils/dates';
@@ -36,7 +37,8 @@ export function useYardsticks(offer: Offer): Yardstick[] {
     queryKey: ['last-purchase', offer.productId],
     queryFn: () => getLastPurchase(offer.productId),
   });
-  const target = null as number | null | undefined;
+  const { data: card } = useSupplierCard(offer.supplierCompanyId);
+  const target = card && (card.strategy.targetPricePerKg ?? null);
   const rival = useProductOffers(offer.productId).find(
     (other) => other.id !== offer.id && other.currency === offer.currency,
   );
@@ -45,6 +47,7 @@ export function useYardsticks(offer: Offer): Yardstick[] {
   if (purchase !== undefined) {
     yardsticks.push({
       label: t('check.lastPaid'),
+      charted: true,
       source: purchase
         ? `${formatDate(purchase.deliveryDate)} · ${purchase.offerSnapshot.supplier.name}`
         : t('check.neverBought'),
@@ -54,6 +57,7 @@ export function useYardsticks(offer: Offer): Yardstick[] {
   if (target !== undefined) {
     yardsticks.push({
       label: t('check.target'),
+      charted: true,
       source: t(target === null ? 'check.noTarget' : 'check.targetSource'),
       price: target === null ? undefined : priceOf({ pricePerPackage: target, netWeightKg: 1, currency }),
     });

@@ -39,9 +39,12 @@ export class OfferBook {
     return true;
   }
 
-  /** Takes the server's word over all that came before, versions included: they go back when a backup is restored. */
-  replace(snapshot: ReadonlyMap<string, Offer>): void {
-    for (const offer of this.offers.values()) if (!snapshot.has(offer.id)) this.bury(offer);
+  /**
+   * Takes the server's word over all that came before, versions included: they go back when a backup is restored.
+   * Then replays the events that arrived while the snapshot was read, which may be newer than its pages.
+   */
+  replace(snapshot: ReadonlyMap<string, Offer>, meanwhile: ReadonlySet<MarketChange>): void {
+    for (const offer of this.offers.values()) if (!snapshot.has(offer.id) && !meanwhile.has(offer)) this.bury(offer);
     for (const offer of snapshot.values()) {
       const held = this.offers.get(offer.id);
       const same =
@@ -50,6 +53,7 @@ export class OfferBook {
         held.supplierName === offer.supplierName;
       if (!same) this.put(offer);
     }
+    for (const change of meanwhile) this.apply(change);
   }
 
   dropExpired(now: number): void {

@@ -35,6 +35,14 @@ test('an event that arrives during a refetch outlasts its older page', async () 
   expect(sync.book.find('gone')).toBeUndefined();
 });
 
+test('an offer published behind the pages already read is kept', async () => {
+  const { sync, answer } = open();
+  void sync.refetch();
+  sync.receive([anOffer({ id: 'new' })]);
+  await answer([anOffer()]);
+  expect(sync.book.size).toBe(2);
+});
+
 test('a late event does not bring back an offer that has left', async () => {
   const { sync, load } = open();
   await load([anOffer()]);

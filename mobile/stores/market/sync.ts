@@ -108,8 +108,7 @@ export class MarketSync {
   }
 
   private finish(snapshot: ReadonlyMap<string, Offer>, missed: readonly MarketChange[]): void {
-    this.book.replace(snapshot);
-    const replayed = missed.filter((change) => this.book.apply(change));
+    this.book.replace(snapshot, new Set(missed));
     this.suppliers = new Set(Array.from(snapshot.values(), (offer) => offer.supplierCompanyId));
     this.running = null;
     this.complete = true;
@@ -117,7 +116,7 @@ export class MarketSync {
     this.failures = 0;
     this.updatedAt = this.now();
     this.publish();
-    this.verifySuppliers(replayed);
+    this.verifySuppliers(missed);
   }
 
   private fail(error: unknown): void {
@@ -131,7 +130,9 @@ export class MarketSync {
   /** An offer from a supplier that the last refetch didn't show is their first, or an event that outlived its link. */
   private verifySuppliers(changes: readonly MarketChange[]): void {
     const isStranger = (change: MarketChange) =>
-      'supplierCompanyId' in change && !this.suppliers.has(change.supplierCompanyId);
+      'supplierCompanyId' in change &&
+      this.book.find(change.id) === change &&
+      !this.suppliers.has(change.supplierCompanyId);
     if (changes.some(isStranger)) void this.refetch();
   }
 
