@@ -1,3 +1,1 @@
-import type { Feature } from '../../platform/services';
-
-export const orderHistory: Feature = () => undefined;
+export { orderHistory } from './routes';

@@ -36,6 +36,7 @@ const preparePage = (shape: PageShape) =>
     const heads = shape.runs.map(([side, status]) => {
       const head = runOf(db, { shape, values }, side, status)
         .select(['delivery_date', 'id'])
+        .where('delivery_date', '>=', values.from)
         .where(sql<SqlBool>`(delivery_date, id) < (${values.beforeDate}, ${values.beforeId})`)
         .orderBy('delivery_date', 'desc')
         .orderBy('id', 'desc')

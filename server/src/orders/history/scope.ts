@@ -46,15 +46,14 @@ export function scopeOf(companyId: string, filters: OrderFilters): Scope {
 }
 
 /**
- * The orders of one side and status from the first date on. They are one run of that side's index, which holds every
+ * The orders of one side and status, whatever their date. They are one run of that side's index, which holds every
  * column that is filtered or added up, so no order's row is read to find it.
  */
 export function runOf(db: Db, { shape, values }: Scope, side: Side, status: OrderStatus) {
   let query = db
     .selectFrom('orders')
     .where(companyColumn(side), '=', values.companyId)
-    .where('status', '=', sql.lit(status))
-    .where('delivery_date', '>=', values.from);
+    .where('status', '=', sql.lit(status));
   if (shape.byPartner) query = query.where(partnerColumn(side), '=', sql.val(values.partnerId as string));
   if (shape.byProduct) query = query.where('product_id', '=', sql.val(values.productId as string));
   for (let index = 0; index < shape.words; index++) {
@@ -64,4 +63,6 @@ export function runOf(db: Db, { shape, values }: Scope, side: Side, status: Orde
 }
 
 export const wholeRunOf = (db: Db, scope: Scope, side: Side, status: OrderStatus) =>
-  runOf(db, scope, side, status).where('delivery_date', '<=', scope.values.to);
+  runOf(db, scope, side, status)
+    .where('delivery_date', '>=', scope.values.from)
+    .where('delivery_date', '<=', scope.values.to);

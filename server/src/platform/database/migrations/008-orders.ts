@@ -3,6 +3,7 @@ import type { Migration } from '../types';
 // An order's row is mostly its snapshot. Each side's index holds all that the history filters by or adds up.
 const HISTORY_ORDER = 'status, delivery_date, id';
 const HISTORY_FACTS = 'product_id, currency, accepted_packages, price, net_weight_grams, search_key';
+const TOTALS = 'delivery_date, accepted_packages, price, net_weight_grams';
 
 export const orders: Migration = ({ text }) => [
   `create table orders (
@@ -30,4 +31,9 @@ export const orders: Migration = ({ text }) => [
   )`,
   `create index orders_buyer on orders (buyer_company_id, ${HISTORY_ORDER}, supplier_company_id, ${HISTORY_FACTS})`,
   `create index orders_supplier on orders (supplier_company_id, ${HISTORY_ORDER}, buyer_company_id, ${HISTORY_FACTS})`,
+  // For the top products and partners. Being partial, these cost nothing when an order is placed.
+  `create index orders_bought on orders (buyer_company_id, status, currency, product_id, supplier_company_id, ${TOTALS})
+    where status = 'finished'`,
+  `create index orders_sold on orders (supplier_company_id, status, currency, product_id, buyer_company_id, ${TOTALS})
+    where status = 'finished'`,
 ];

@@ -1,0 +1,67 @@
+import type { Order } from '@fruit/domain/orders/schema';
+import { TRANSITIONS } from '@fruit/domain/orders/status';
+import { useTranslation } from 'react-i18next';
+import { SummaryStrip } from '@/components/data/SummaryStrip';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { NumberField } from '@/components/form/NumberField';
+import { SwitchField } from '@/components/form/SwitchField';
+import { TextField } from '@/components/form/TextField';
+import { dotted } from '@/components/market/OfferFacts';
+import { AppText } from '@/components/ui/AppText';
+import type { OrderSteps } from '@/hooks/orders/useOrderSteps';
+import { useStepForm } from '@/hooks/orders/useStepForm';
+import { useOnline } from '@/stores/connection';
+import { formatMoney } from '@/utils/numbers';
+import { goodsName, quantityText } from './order-texts';
+
+interface StepFormProps {
+  order: Order;
+  step: NonNullable<OrderSteps['asked']>['step'];
+  onClose: () => void;
+}
+
+function StepForm({ order, step, onClose }: StepFormProps) {
+  const { t } = useTranslation(['orders', 'common']);
+  const online = useOnline();
+  const { control, submit, submitting, message, isShort, finalTotal } = useStepForm(order, step, onClose);
+  const { releasesStock } = TRANSITIONS[step];
+  const noteLabel = isShort ? 'shortfallReason' : releasesStock ? 'reason' : 'note';
+  return (
+    <ConfirmDialog
+      visible
+      title={t(`step.${step}.title`, { number: order.number })}
+      confirmLabel={t(`step.${step}.confirm`)}
+      cancelLabel={t('common:actions.back')}
+      danger={releasesStock}
+      busy={submitting}
+      disabled={!online}
+      error={message}
+      onConfirm={submit}
+      onCancel={onClose}
+    >
+      <AppText variant="label">{dotted(goodsName(order), quantityText(order))}</AppText>
+      <AppText variant="small" color="secondary">
+        {t(`step.${step}.hint`)}
+      </AppText>
+      {step === 'finished' && (
+        <NumberField integer required control={control} name="acceptedPackages" label={t('step.acceptedPackages')} />
+      )}
+      <TextField multiline control={control} name="note" required={isShort} label={t(`step.${noteLabel}`)} />
+      {step === 'rejected' && order.offerId !== null && (
+        <SwitchField control={control} name="pauseOffer" label={t('step.pauseOffer')} hint={t('step.pauseOfferHint')} />
+      )}
+      {step === 'finished' && (
+        <SummaryStrip
+          items={[
+            { label: t('finalTotal'), value: finalTotal === undefined ? '–' : formatMoney(finalTotal, order.currency) },
+          ]}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
+
+/** Asks about the step that `steps.start` began. A screen has one, outside its recycled rows. */
+export function StepDialog({ steps: { asked, dismiss } }: { steps: OrderSteps }) {
+  return asked ? <StepForm {...asked} onClose={dismiss} /> : null;
+}

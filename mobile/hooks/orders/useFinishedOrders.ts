@@ -1,0 +1,49 @@
+import { orderMatcher } from '@fruit/domain/orders/history-rules';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { orderKeys } from '@/services/live-orders';
+import { getOrderSummary, listOrders } from '@/services/orders';
+import { keepList } from '@/stores/orders';
+import { useKept } from './useKept';
+import { isNarrowed, type SideFilters } from './useOrderFilters';
+
+const PAGE_SIZE = 50;
+
+/** The Finished tab's orders and figures. When the server is out of reach, the device's copy is searched instead. */
+export function useFinishedOrders(filters: SideFilters) {
+  const { kept } = useKept();
+  const list = usePagedQuery(
+    orderKeys.finished(filters),
+    (cursor, signal) => listOrders({ ...filters, cursor, limit: PAGE_SIZE }, signal),
+    { keepPrevious: true },
+  );
+  const summary = useQuery({
+    queryKey: orderKeys.summary(filters),
+    queryFn: ({ signal }) => getOrderSummary(filters, signal),
+    placeholderData: keepPreviousData,
+  });
+
+  const { side } = filters;
+  const { items, dataUpdatedAt, hasNextPage } = list;
+  const isWholeList = list.data !== undefined && !list.isPlaceholderData && !isNarrowed(filters);
+  useEffect(() => {
+    if (isWholeList) keepList(`${side}-finished`, { orders: items, updatedAt: dataUpdatedAt, partial: hasNextPage });
+  }, [isWholeList, side, items, dataUpdatedAt, hasNextPage]);
+
+  const copy = list.data ? undefined : kept.lists[`${side}-finished`];
+  const orders = useMemo(() => copy?.orders.filter(orderMatcher(filters)) ?? items, [copy, filters, items]);
+  return {
+    orders,
+    summary: summary.data,
+    /** The figures still belong to the previous filter. */
+    summaryIsBehind: summary.isPlaceholderData,
+    partial: Boolean(list.error && copy?.partial),
+    updatedAt: copy?.updatedAt ?? dataUpdatedAt,
+    isLoading: list.isLoading || list.isPlaceholderData,
+    isFetchingNextPage: list.isFetchingNextPage,
+    error: list.error ?? (orders.length > 0 ? summary.error : null),
+    loadMore: list.loadMore,
+    refetch: () => Promise.all([list.refetch(), summary.refetch()]),
+  };
+}

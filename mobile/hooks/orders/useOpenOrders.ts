@@ -1,0 +1,35 @@
+import type { Side } from '@fruit/domain/accounts/roles';
+import { agendaOf } from '@fruit/domain/orders/history-agenda';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { loadOpenOrders, orderKeys } from '@/services/live-orders';
+import { keepList } from '@/stores/orders';
+import { useKept } from './useKept';
+import { useToday } from './useToday';
+
+/** All of one side's open orders, live, or the device's copy until the server answers. */
+export function useOpenOrders(side: Side) {
+  const today = useToday();
+  const { kept, restored } = useKept();
+  const { data, dataUpdatedAt, isLoading, error, refetch } = useQuery({
+    queryKey: orderKeys.open(side),
+    queryFn: () => loadOpenOrders(side),
+  });
+
+  useEffect(() => {
+    if (!data) return;
+    const orders = agendaOf(data, side, today).flatMap((group) => group.orders);
+    keepList(`${side}-open`, { orders, updatedAt: dataUpdatedAt, partial: false });
+  }, [side, today, data, dataUpdatedAt]);
+
+  const copy = data ? undefined : kept.lists[`${side}-open`];
+  const orders = data ?? copy?.orders;
+  return {
+    orders,
+    partial: Boolean(error && copy?.partial),
+    updatedAt: copy?.updatedAt ?? dataUpdatedAt,
+    isLoading: !orders && (isLoading || !restored),
+    error,
+    refetch,
+  };
+}

@@ -1,0 +1,95 @@
+import { sideOf, type Side } from '@fruit/domain/accounts/roles';
+import type { OrderFilters } from '@fruit/domain/orders/history';
+import type { Order } from '@fruit/domain/orders/schema';
+import { isOpen } from '@fruit/domain/orders/status';
+import type { Page } from '@fruit/domain/paging';
+import type { InfiniteData } from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
+import { useSession } from '@/stores/session';
+import { getOrder, listOpenOrders } from './orders';
+import { queryClient } from './query-client';
+import { realtime } from './realtime';
+
+const ALL = ['orders'] as const;
+/** What changes only when an order closes. */
+const HISTORY = [...ALL, 'history'] as const;
+const PAGES = [...HISTORY, 'pages'] as const;
+
+export const orderKeys = {
+  one: (id: string) => [...ALL, 'one', id],
+  open: (side: Side) => [...ALL, 'open', side],
+  choices: (side: Side) => [...ALL, 'choices', side],
+  latest: (filters: OrderFilters) => [...ALL, 'latest', filters],
+  finished: (filters: OrderFilters) => [...PAGES, filters],
+  summary: (filters: OrderFilters) => [...HISTORY, 'summary', filters],
+  received: (productId: string) => [...HISTORY, 'received', productId],
+};
+
+const MAX_SINGLE_READS = 10;
+
+/** An order's history only grows, so its length is the order's version. */
+const newerOf = (known: Order | undefined, order: Order) =>
+  known && known.history.length > order.history.length ? known : order;
+
+function withOrder(openOrders: Order[], order: Order): Order[] {
+  const newest = newerOf(
+    openOrders.find(({ id }) => id === order.id),
+    order,
+  );
+  const others = openOrders.filter(({ id }) => id !== order.id);
+  return isOpen(newest.status) ? [...others, newest] : others;
+}
+
+const loadsUnderWay = new Set<{ side: Side; missed: Order[] }>();
+
+/** Replays what changed while the list was on its way. */
+export async function loadOpenOrders(side: Side): Promise<Order[]> {
+  const load = { side, missed: [] as Order[] };
+  loadsUnderWay.add(load);
+  const orders = await listOpenOrders(side).finally(() => loadsUnderWay.delete(load));
+  return load.missed.reduce(withOrder, orders);
+}
+
+/** Shows a new or changed order on every screen. */
+export function applyOrder(answer: Order): void {
+  const { company } = useSession.getState();
+  if (!company) return;
+  const side = sideOf(answer, company.id);
+  const order = newerOf(queryClient.getQueryData<Order>(orderKeys.one(answer.id)), answer);
+  queryClient.setQueryData(orderKeys.one(order.id), order);
+  queryClient.setQueryData<Order[]>(orderKeys.open(side), (orders) => orders && withOrder(orders, order));
+  for (const load of loadsUnderWay) if (load.side === side) load.missed.push(order);
+  if (!isOpen(order.status)) void queryClient.invalidateQueries({ queryKey: HISTORY });
+}
+
+export async function reloadOrder(id: string): Promise<Order> {
+  const order = await getOrder(id);
+  applyOrder(order);
+  return order;
+}
+
+/** An order from any page that was loaded, so that its detail opens without waiting. */
+export function findListedOrder(id: string): Order | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Order>>>({ queryKey: PAGES })
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+    .find((order) => order.id === id);
+}
+
+const changedIds = new Set<string>();
+const reloadAll = () => queryClient.invalidateQueries({ queryKey: ALL });
+
+const readChanges = debounce(
+  () => {
+    const ids = [...changedIds];
+    changedIds.clear();
+    void (ids.length > MAX_SINGLE_READS ? reloadAll() : Promise.all(ids.map(reloadOrder)).catch(reloadAll));
+  },
+  100,
+  { maxWait: 1000 },
+);
+
+realtime.on('order:updated', ({ id }) => {
+  changedIds.add(id);
+  readChanges();
+});
