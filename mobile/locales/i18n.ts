@@ -2,6 +2,7 @@ import type { Language } from '@fruit/domain/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import en from './en';
 import './plural-rules';
 
@@ -49,4 +50,6 @@ export async function showLanguage(language: Language): Promise<void> {
   const { default: namespaces } = await loaders[language]();
   for (const [name, texts] of Object.entries(namespaces)) i18n.addResourceBundle(language, name, texts);
   await i18n.changeLanguage(language);
+  // Screen readers pick their voice by it, and browsers stop offering to translate.
+  if (Platform.OS === 'web') document.documentElement.lang = language;
 }

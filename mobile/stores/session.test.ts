@@ -38,3 +38,15 @@ test('closing the company drops its data', () => {
   setAccount({ ...accountOf('ana'), member: null, company: null });
   expect(ended).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  ['signs in on a new device', false, [], 'supplier'],
+  ['has just set up', true, [], 'buyer'],
+  ['has just set up, invited as a supplier', true, [{ as: 'supplier' }], 'supplier'],
+])('the first side of a producer who %s', (uid, justSetUp, partnerInvitations, side) => {
+  const account = { ...accountOf(uid), partnerInvitations };
+  endSession();
+  if (justSetUp) setAccount({ ...account, member: null, company: null });
+  setAccount({ ...account, company: { ...account.company, type: 'producer' } });
+  expect(useSession.getState().side).toBe(side);
+});

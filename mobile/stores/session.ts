@@ -64,13 +64,19 @@ export function endSession(): void {
   ended.emit();
 }
 
+/** Company setup leads to Market unless an invitation says otherwise. On a new device, the company's type decides. */
+function firstSide({ company, partnerInvitations }: Omit<Me, 'language'>, justSetUp: boolean): Side {
+  if (justSetUp) return partnerInvitations[0]?.as ?? 'buyer';
+  return company?.type === 'producer' || company?.type === 'importer' ? 'supplier' : 'buyer';
+}
+
 /** Takes in the server's account. The language stays the device's own choice. */
 export function setAccount({ language, ...account }: Me): void {
   const before = useSession.getState();
   const { member, company } = account;
   const choices =
     member && company && member.uid !== before.choicesOf
-      ? { choicesOf: member.uid, side: account.partnerInvitations[0]?.as ?? 'buyer', unit: company.preferredUnit }
+      ? { choicesOf: member.uid, side: firstSide(account, before.email !== null), unit: company.preferredUnit }
       : {};
   const boundSide = member && member.role !== 'admin' ? { side: member.role } : {};
   useSession.setState({ ...account, ...choices, ...boundSide });

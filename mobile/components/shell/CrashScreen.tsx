@@ -1,11 +1,10 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { EmptyState } from '@/components/data/EmptyState';
 import { Stack } from '@/components/ui/Stack';
 import { useTheme } from '@/styles/theme';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ retry }: { retry: () => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // On the web the usual cause is a screen's code that failed to load, and React remembers that until a reload.

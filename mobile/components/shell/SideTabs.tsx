@@ -10,6 +10,7 @@ import { setSide } from '@/stores/session';
 import { useHeaderOptions } from '@/styles/navigation';
 import { useTheme } from '@/styles/theme';
 import { HOME_OF } from '@/utils/routes';
+import { ScreenBoundary } from './ScreenBoundary';
 
 const TABS = {
   buyer: ['market', 'orders', 'suppliers', 'activity', 'more'],
@@ -55,6 +56,7 @@ export function SideTabs({ side }: { side: Side }) {
   if (!allowed) return <Redirect href={HOME_OF[otherSide(side)]} />;
   return (
     <Tabs
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={{
         ...headerOptions,
         tabBarActiveTintColor: colors.accentText,

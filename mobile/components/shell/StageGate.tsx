@@ -8,12 +8,13 @@ import { useAccountQuery } from '@/hooks/shell/useLiveSession';
 import { stageNeededBy, useStage } from '@/hooks/shell/useRouteGuard';
 import { signOut } from '@/services/account';
 import { errorMessage } from '@/services/api-error';
+import { ScreenBoundary } from './ScreenBoundary';
 
 /** Keeps a screen from rendering for someone whom the route guard is about to send elsewhere. */
 export function StageGate({ routeName, children }: { routeName: string; children: ReactNode }) {
   const stage = useStage();
   if (stage === 'loading') return <AccountLoading />;
-  return stage === stageNeededBy(routeName) ? children : null;
+  return stage === stageNeededBy(routeName) ? <ScreenBoundary>{children}</ScreenBoundary> : null;
 }
 
 function AccountLoading() {
