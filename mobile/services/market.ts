@@ -1,6 +1,5 @@
 import { MAX_PAGE_SIZE } from '@fruit/domain/limits';
 import type { MarketStats, Offer, OfferDetail, PriceHistory } from '@fruit/domain/offers/schema';
-import type { Order } from '@fruit/domain/orders/schema';
 import type { Page } from '@fruit/domain/paging';
 import { http } from './http';
 
@@ -16,10 +15,3 @@ export const getOffer = (id: string) => http.get<OfferDetail>(`/offers/${encodeU
 
 export const getPriceHistory = (id: string) =>
   http.get<PriceHistory>(`/offers/${encodeURIComponent(id)}/price-history`);
-
-export async function getLastPurchase(productId: string): Promise<Order | null> {
-  const query = { side: 'buyer', status: 'finished', productId, limit: 10 };
-  const { items } = await http.get<Page<Order>>('/orders', { query });
-  // Nothing was paid for a lorry that never came.
-  return items.find((order) => order.acceptedPackages !== 0) ?? null;
-}

@@ -2,9 +2,10 @@ import type { Offer } from '@fruit/domain/offers/schema';
 import { priceIn, pricePerKg } from '@fruit/domain/units';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useLastPurchase } from '@/hooks/orders/useLastPurchase';
 import { useCompany, useUnit } from '@/hooks/session';
 import { useSupplierCard } from '@/hooks/supplier-cards/useSupplierCards';
-import { getLastPurchase, getPriceHistory } from '@/services/market';
+import { getPriceHistory } from '@/services/market';
 import { exactPricePerKg } from '@/stores/market/figures';
 import { formatDate } from '@/utils/dates';
 import { useProductOffers } from './useProductOffers';
@@ -33,10 +34,7 @@ const priceOf = ({ pricePerPackage, netWeightKg, currency }: Priced): Yardstick[
 export function useYardsticks(offer: Offer): Yardstick[] {
   const { t } = useTranslation('market');
   const { currency } = useCompany();
-  const { data: purchase } = useQuery({
-    queryKey: ['last-purchase', offer.productId],
-    queryFn: () => getLastPurchase(offer.productId),
-  });
+  const purchase = useLastPurchase(offer.productId);
   const { data: card } = useSupplierCard(offer.supplierCompanyId);
   const target = card && (card.strategy.targetPricePerKg ?? null);
   const rival = useProductOffers(offer.productId).find(
@@ -44,14 +42,12 @@ export function useYardsticks(offer: Offer): Yardstick[] {
   );
 
   const yardsticks: Yardstick[] = [];
-  if (purchase !== undefined) {
+  if (purchase) {
     yardsticks.push({
       label: t('check.lastPaid'),
       charted: true,
-      source: purchase
-        ? `${formatDate(purchase.deliveryDate)} · ${purchase.offerSnapshot.supplier.name}`
-        : t('check.neverBought'),
-      price: purchase ? priceOf({ ...purchase, netWeightKg: purchase.offerSnapshot.netWeightKg }) : undefined,
+      source: `${formatDate(purchase.deliveryDate)} · ${purchase.offerSnapshot.supplier.name}`,
+      price: priceOf({ ...purchase, netWeightKg: purchase.offerSnapshot.netWeightKg }),
     });
   }
   if (target !== undefined) {

@@ -11,7 +11,6 @@ export default {
   suppliers_one: '{{count, number}} supplier',
   suppliers_other: '{{count, number}} suppliers',
   partial: 'Partial copy: the {{held, number}} cheapest of {{total, number}} offers, across all products.',
-  loadingRest: 'Loading the rest of the market…',
   stats: {
     liveOffers: 'Live offers',
     suppliers: 'Suppliers today',
@@ -37,8 +36,6 @@ export default {
     sku: 'Supplier’s code',
     validUntil: 'Valid until',
     pricedAt: 'Price set',
-    price: 'Price',
-    incoterm: 'Incoterm',
   },
   filter: {
     all: 'All',
@@ -50,7 +47,6 @@ export default {
   group: {
     compare: 'Compare',
     compareProduct: 'Compare {{product}}',
-    compareAll: 'Compare all',
     more: 'Show {{number, number}} more',
     less: 'Show fewer',
     pin: 'Add {{product}} to favourites',
@@ -87,17 +83,14 @@ export default {
     yes: 'Yes',
     no: 'No',
     status: {
-      live: 'Live',
       soldOut: 'Sold out',
       paused: 'Paused',
     },
-    unavailable: 'This offer cannot be ordered at the moment.',
     withdrawn: 'This offer is no longer available.',
     withdrawnHint: 'It was deleted, or the link with its supplier has ended.',
     toMarket: 'Back to the market',
     otherCurrency: 'Priced in {{currency}}, not in your {{home}}. No exchange rate is applied.',
     terms: 'Delivery and payment',
-    certificates: 'Certificates',
   },
   check: {
     title: 'Is the price good?',
@@ -105,7 +98,6 @@ export default {
     unchanged: 'The price has not changed since this offer was published.',
     noHistory: 'The price history could not be loaded.',
     lastPaid: 'Last paid',
-    neverBought: 'No finished purchase of this product yet',
     target: 'Your target',
     targetSource: 'From the supplier card',
     noTarget: 'Set one on the supplier card',

@@ -11,7 +11,6 @@ export default {
   suppliers_one: '{{count, number}} proveedor',
   suppliers_other: '{{count, number}} proveedores',
   partial: 'Copia parcial: las {{held, number}} ofertas más baratas de {{total, number}}, de todos los productos.',
-  loadingRest: 'Cargando el resto del mercado…',
   stats: {
     liveOffers: 'Ofertas activas',
     suppliers: 'Proveed. hoy',
@@ -37,8 +36,6 @@ export default {
     sku: 'Código del proveedor',
     validUntil: 'Válida hasta',
     pricedAt: 'Precio fijado',
-    price: 'Precio',
-    incoterm: 'Incoterm',
   },
   filter: {
     all: 'Todo',
@@ -50,7 +47,6 @@ export default {
   group: {
     compare: 'Comparar',
     compareProduct: 'Comparar: {{product}}',
-    compareAll: 'Comparar todas',
     more: 'Ver {{number, number}} más',
     less: 'Ver menos',
     pin: 'Añadir {{product}} a favoritos',
@@ -87,17 +83,14 @@ export default {
     yes: 'Sí',
     no: 'No',
     status: {
-      live: 'Activa',
       soldOut: 'Agotada',
       paused: 'En pausa',
     },
-    unavailable: 'Esta oferta no se puede pedir por ahora.',
     withdrawn: 'Esta oferta ya no está disponible.',
     withdrawnHint: 'Se eliminó, o el vínculo con su proveedor terminó.',
     toMarket: 'Volver al mercado',
     otherCurrency: 'Precio en {{currency}}, no en {{home}}. No se aplica ningún tipo de cambio.',
     terms: 'Entrega y pago',
-    certificates: 'Certificados',
   },
   check: {
     title: '¿Es un buen precio?',
@@ -105,7 +98,6 @@ export default {
     unchanged: 'El precio no ha cambiado desde que se publicó la oferta.',
     noHistory: 'No se pudo cargar el historial del precio.',
     lastPaid: 'Último precio pagado',
-    neverBought: 'Aún no hay compras finalizadas de este producto',
     target: 'Su objetivo',
     targetSource: 'Según la ficha del proveedor',
     noTarget: 'Fíjelo en la ficha del proveedor',

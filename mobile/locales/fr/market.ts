@@ -12,7 +12,6 @@ export default {
   suppliers_other: '{{count, number}} fournisseurs',
   partial:
     'Copie partielle : les {{held, number}} offres les moins chères sur {{total, number}}, tous produits confondus.',
-  loadingRest: 'Chargement du reste du marché…',
   stats: {
     liveOffers: 'Offres en cours',
     suppliers: 'Fourn. du jour',
@@ -38,8 +37,6 @@ export default {
     sku: 'Référence du fournisseur',
     validUntil: 'Valable jusqu’au',
     pricedAt: 'Prix fixé',
-    price: 'Prix',
-    incoterm: 'Incoterm',
   },
   filter: {
     all: 'Tout',
@@ -51,7 +48,6 @@ export default {
   group: {
     compare: 'Comparer',
     compareProduct: 'Comparer : {{product}}',
-    compareAll: 'Tout comparer',
     more: 'Voir {{number, number}} de plus',
     less: 'Réduire',
     pin: 'Ajouter {{product}} aux favoris',
@@ -88,17 +84,14 @@ export default {
     yes: 'Oui',
     no: 'Non',
     status: {
-      live: 'En cours',
       soldOut: 'Épuisée',
       paused: 'En pause',
     },
-    unavailable: 'Cette offre ne peut pas être commandée pour le moment.',
     withdrawn: 'Cette offre n’est plus disponible.',
     withdrawnHint: 'Elle a été supprimée, ou le lien avec son fournisseur a pris fin.',
     toMarket: 'Retour au marché',
     otherCurrency: 'Prix en {{currency}}, et non en {{home}}. Aucun taux de change n’est appliqué.',
     terms: 'Livraison et paiement',
-    certificates: 'Certificats',
   },
   check: {
     title: 'Le prix est-il bon ?',
@@ -106,7 +99,6 @@ export default {
     unchanged: 'Le prix n’a pas changé depuis la publication de l’offre.',
     noHistory: 'L’historique du prix n’a pas pu être chargé.',
     lastPaid: 'Dernier prix payé',
-    neverBought: 'Aucun achat terminé de ce produit',
     target: 'Votre objectif',
     targetSource: 'D’après la fiche fournisseur',
     noTarget: 'À fixer sur la fiche fournisseur',
