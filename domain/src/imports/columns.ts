@@ -1,6 +1,7 @@
+import { MEGABYTE } from '../files';
 import type { Translated } from '../languages';
 
-export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 5 * MEGABYTE;
 export const MAX_IMPORT_ROWS = 10_000;
 
 /** The heading of each column in a template or an export, which also names it in the preview. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ERROR_MESSAGES, type ErrorCode } from '../errors/codes';
 import * as field from '../fields';
+import { SPREADSHEET_FORMATS } from '../files';
 import { IMPORT_COLUMNS } from './columns';
 
 const flag = z.stringbool().default(false);
@@ -9,11 +10,12 @@ export const importOptions = z.object({
   dryRun: flag.describe('Answer with the preview and write nothing'),
   restock: flag.describe('Raise stock even where packages were ordered since it was last set'),
   skipInvalid: flag.describe('Write the good rows even if others have errors'),
+  language: field.language.optional().describe('Of the names quoted in errors; by default the member’s'),
 });
 export type ImportOptions = z.output<typeof importOptions>;
 
 export const priceListQuery = z.object({
-  format: z.enum(['csv', 'xlsx']).default('csv'),
+  format: z.enum(SPREADSHEET_FORMATS).default('csv'),
   language: field.language.optional(),
 });
 export type PriceListQuery = z.output<typeof priceListQuery>;

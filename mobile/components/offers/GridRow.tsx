@@ -2,12 +2,13 @@ import * as field from '@fruit/domain/fields';
 import { isPriceJump, percentMove } from '@fruit/domain/imports/price-jump';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { pricePerKg } from '@fruit/domain/units';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { FieldNote } from '@/components/form/FieldFrame';
 import { AppText } from '@/components/ui/AppText';
 import { Row, Stack } from '@/components/ui/Stack';
+import { useNow } from '@/hooks/kit/useNow';
 import type { GridFocus } from '@/hooks/offers/useGridFocus';
 import { useOfferLabels } from '@/hooks/offers/useOfferLabels';
 import type { GridDrafts } from '@/stores/quick-edit';
@@ -29,7 +30,7 @@ export const GridRow = memo(function GridRow({ offer, grid, focus }: GridRowProp
   const styles = useStyles();
   const { titleOf, detailsOf } = useOfferLabels();
   const draft = useStore(grid.store, ({ drafts }) => drafts.get(offer.id));
-  const [now] = useState(Date.now);
+  const now = useNow();
   const standing = standingOf(offer, now);
   const name = [titleOf(offer), offer.caliber].join(' ').trim();
 

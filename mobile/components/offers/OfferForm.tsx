@@ -13,7 +13,7 @@ import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row, Stack } from '@/components/ui/Stack';
-import { leaveToHome, useOfferForm, type OfferFormSource } from '@/hooks/offers/useOfferForm';
+import { useOfferForm, type OfferFormSource } from '@/hooks/offers/useOfferForm';
 import { useOnline } from '@/stores/connection';
 import { PricePreview } from './PricePreview';
 
@@ -67,7 +67,7 @@ export function OfferForm(source: OfferFormSource) {
 
       <Stack gap="sm">
         {!online && <Notice tone="warning" icon="cloud-off" message={t('offline')} />}
-        <FormActions onSubmit={save} onCancel={leaveToHome} submitLabel={t(status === 'draft' ? 'form.publish' : 'common:actions.save')} busy={submitting} disabled={!online} error={message} />
+        <FormActions onSubmit={save} submitLabel={t(status === 'draft' ? 'form.publish' : 'common:actions.save')} busy={submitting} disabled={!online} error={message} />
         {status === 'draft' && <Button variant="text" label={t('form.saveDraft')} disabled={submitting || !online} onPress={saveDraft} />}
       </Stack>
     </Stack>

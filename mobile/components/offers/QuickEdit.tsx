@@ -8,7 +8,6 @@ import { Notice } from '@/components/ui/Notice';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useGridFocus } from '@/hooks/offers/useGridFocus';
-import { leaveToHome } from '@/hooks/offers/useOfferForm';
 import { useQuickEdit } from '@/hooks/offers/useQuickEdit';
 import { useOnline } from '@/stores/connection';
 import { makeStyles } from '@/styles/theme';
@@ -26,7 +25,6 @@ function SaveBar({ grid, save, saving, failure }: ReturnType<typeof useQuickEdit
   return (
     <FormActions
       onSubmit={save}
-      onCancel={leaveToHome}
       cancelLabel={t('common:actions.close')}
       submitLabel={count === 0 ? t('common:actions.save') : t('grid.save', { count })}
       busy={saving}

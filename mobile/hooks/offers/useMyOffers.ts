@@ -1,9 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { OFFER_STANDINGS, standingOf, type OfferStanding } from '@/utils/own-offers';
+import { useNow } from '../kit/useNow';
 import { useOfferSearch } from './useOfferSearch';
 import { useOwnOffers } from './useOwnOffers';
-
-const TICK_MS = 20_000;
 
 export function useMyOffers() {
   const query = useOwnOffers();
@@ -11,11 +10,7 @@ export function useMyOffers() {
   const [standing, setStanding] = useState<OfferStanding>();
   /** Undefined while the list is not being selected from. */
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow();
 
   const groups = useMemo(
     () => OFFER_STANDINGS.map((name) => ({ name, offers: found.filter((offer) => standingOf(offer, now) === name) })),

@@ -1,12 +1,11 @@
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { DEFAULT_VALIDITY_DAYS } from '@fruit/domain/offers/status';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { errorMessage } from '@/services/api-error';
 import { changeOffers, deleteOffer, type OfferEdit } from '@/services/own-offers';
 import { confirm } from '@/stores/confirm';
 import { showToast } from '@/stores/toast';
 import { isPastValidity, standingOf, type OfferStanding } from '@/utils/own-offers';
+import { useAction } from '../useAction';
 import { rememberOwnOffers } from './useOwnOffers';
 
 export const BULK_ACTIONS = ['renew', 'pause', 'resume'] as const;
@@ -24,26 +23,23 @@ export const suitedTo = (action: BulkAction, offers: OwnOffer[]): OwnOffer[] =>
 
 export function useOfferActions() {
   const { t } = useTranslation(['offers', 'common']);
-  const onError = (error: unknown) => showToast(errorMessage(error), 'danger');
 
-  const change = useMutation({
-    mutationFn: ({ action, offers }: { action: BulkAction; offers: OwnOffer[] }) =>
+  const change = useAction(
+    ({ action, offers }: { action: BulkAction; offers: OwnOffer[] }) =>
       changeOffers(suitedTo(action, offers).map((offer) => ({ id: offer.id, ...ACTIONS[action].edit(offer) }))),
-    onSuccess: (offers, { action }) => {
+    (offers, { action }) => {
       rememberOwnOffers(offers);
       showToast(t(`done.${action}`, { count: offers.length, days: DEFAULT_VALIDITY_DAYS }));
     },
-    onError,
-  });
+  );
 
-  const removal = useMutation({
-    mutationFn: (offer: OwnOffer) => deleteOffer(offer.id),
-    onSuccess: (_, offer) => {
+  const removal = useAction(
+    (offer: OwnOffer) => deleteOffer(offer.id),
+    (_, offer) => {
       rememberOwnOffers([{ ...offer, status: 'deleted', version: Infinity }]);
       showToast(t('done.delete'));
     },
-    onError,
-  });
+  );
 
   return {
     running: change.isPending ? change.variables.action : undefined,

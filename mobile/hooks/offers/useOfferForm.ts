@@ -1,6 +1,5 @@
 import { offerInput, type OfferInput } from '@fruit/domain/offers/input';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/services/api-error';
@@ -8,6 +7,7 @@ import { changeOffer, createOffer } from '@/services/own-offers';
 import { showToast } from '@/stores/toast';
 import { blankOfferValues, changedFields, duplicateValues, OFFER_NUMBER_FIELDS, offerValues, stockText, toOfferInput } from '@/utils/offer-form';
 import { standingOf } from '@/utils/own-offers';
+import { goBack } from '@/utils/routes';
 import { useCompany } from '../session';
 import { useApiForm } from '../useApiForm';
 import { rememberOwnOffers } from './useOwnOffers';
@@ -18,8 +18,6 @@ export interface OfferFormSource {
   /** The offer of which a new one starts as a copy. */
   original?: OwnOffer;
 }
-
-export const leaveToHome = () => (router.canGoBack() ? router.back() : router.replace('/supplier/home'));
 
 export function useOfferForm({ offer, original }: OfferFormSource) {
   const { t } = useTranslation('offers');
@@ -49,7 +47,7 @@ export function useOfferForm({ offer, original }: OfferFormSource) {
       rememberOwnOffers([saved]);
       const isNewlyLive = saved.status === 'live' && opened.current?.status !== 'live';
       showToast(t(saved.status === 'draft' ? 'done.draft' : isNewlyLive ? 'done.publish' : 'done.save'));
-      leaveToHome();
+      goBack();
     },
     onError: (error) => {
       // The message tells the new stock, so saving again is a decision taken on it.

@@ -2,13 +2,13 @@ import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { MAX_IMPORT_ROWS } from '@fruit/domain/imports/columns';
 import { CsvError, parse } from 'csv-parse/sync';
+import { Refusal } from '../../platform/refusals';
 import { findHeader, headerScore, MAX_ROWS_ABOVE_HEADER } from './headers';
 import {
   isFilled,
   MAX_COLUMNS,
   tidy,
   tooManyRows,
-  UnreadableFile,
   wrongFileType,
   type Sheet,
   type SheetRow,
@@ -20,7 +20,7 @@ const HEADER_SAMPLE_LENGTH = 16 * 1024;
 const MAX_LINES = 10 * MAX_IMPORT_ROWS;
 
 /** An export guards text that looks like a formula with an apostrophe, which is not part of the value. */
-const unguard = (text: string) => text.replace(/^'(?=[=+\-@])/, '');
+const unguard = (text: string) => text.replace(/^'(?=[=+\-@＝＋－＠])/, '');
 
 function readRows(text: string, delimiter: string, { forHeader = false } = {}): Sheet {
   const rows: SheetRow[] = [];
@@ -42,9 +42,9 @@ function readRows(text: string, delimiter: string, { forHeader = false } = {}): 
       },
     });
   } catch (error) {
-    if (error instanceof UnreadableFile) return { name: '', rows, isCutShort: true };
+    if (error instanceof Refusal) return { name: '', rows, isCutShort: true };
     if (!(error instanceof CsvError)) throw error;
-    if (!forHeader) throw new UnreadableFile(422, { code: 'import_unclosed_quote', params: { row: number + 1 } });
+    if (!forHeader) throw new Refusal(422, { code: 'import_unclosed_quote', params: { row: number + 1 } });
   }
   return { name: '', rows };
 }

@@ -1,8 +1,9 @@
 import { MAX_IMPORT_ROWS } from '@fruit/domain/imports/columns';
+import { Refusal } from '../../platform/refusals';
 import { findHeader, headerScore, knownColumns, type Header } from './headers';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
-import { UnreadableFile, wrongFileType, type Sheet, type SheetRow } from './table';
+import { wrongFileType, type Sheet, type SheetRow } from './table';
 
 export interface PriceTable {
   header: Header;
@@ -26,7 +27,7 @@ export async function readPriceTable(bytes: Buffer): Promise<PriceTable> {
   const chosen =
     sheets.find(({ header }) => knownColumns(header).has('sku') && knownColumns(header).size > 1) ??
     sheets.toSorted((a, b) => headerScore(b.header) - headerScore(a.header))[0];
-  if (!chosen) throw new UnreadableFile(422, { code: 'import_no_rows' });
+  if (!chosen) throw new Refusal(422, { code: 'import_no_rows' });
 
   const { header } = chosen;
   const rows = chosen.rows.filter(({ number }) => number > header.row);

@@ -1,13 +1,13 @@
 import { MAX_IMPORT_BYTES } from '@fruit/domain/imports/columns';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
+import { Refusal } from '../../platform/refusals';
 import {
   cellText,
   isFilled,
   MAX_COLUMNS,
   tidy,
   tooLarge,
-  UnreadableFile,
   wrongFileType,
   type Cell,
   type Sheet,
@@ -86,7 +86,7 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
 
 export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   const sheets = await readSheets(bytes).catch((error: unknown) => {
-    throw error instanceof UnreadableFile ? error : new UnreadableFile(422, { code: 'import_damaged_file' });
+    throw error instanceof Refusal ? error : new Refusal(422, { code: 'import_damaged_file' });
   });
   const cells = sheets.flatMap(({ rows }) => rows.flatMap((row) => row.cells));
   if (cells.reduce<number>((length, cell) => length + cellText(cell).length, 0) > MAX_IMPORT_BYTES) throw tooLarge();

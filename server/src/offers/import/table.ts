@@ -1,5 +1,5 @@
-import type { Issue } from '@fruit/domain/errors/codes';
 import { MAX_IMPORT_ROWS } from '@fruit/domain/imports/columns';
+import { Refusal } from '../../platform/refusals';
 
 /** A workbook's cells have types of their own; a CSV file's are all text. A blank cell is an empty string. */
 export type Cell = string | number | boolean | Date;
@@ -18,20 +18,10 @@ export interface Sheet {
   isCutShort?: boolean;
 }
 
-/** A fault of the whole file, of which no row can be read. */
-export class UnreadableFile extends Error {
-  constructor(
-    readonly status: 413 | 415 | 422,
-    readonly issue: Issue,
-  ) {
-    super(issue.code);
-  }
-}
-
-export const tooLarge = () => new UnreadableFile(413, { code: 'import_file_too_large' });
+export const tooLarge = () => new Refusal(413, { code: 'import_file_too_large' });
 export const tooManyRows = () =>
-  new UnreadableFile(413, { code: 'import_too_many_rows', params: { max: MAX_IMPORT_ROWS } });
-export const wrongFileType = () => new UnreadableFile(415, { code: 'import_wrong_file_type' });
+  new Refusal(413, { code: 'import_too_many_rows', params: { max: MAX_IMPORT_ROWS } });
+export const wrongFileType = () => new Refusal(415, { code: 'import_wrong_file_type' });
 
 export const MAX_COLUMNS = 256;
 
