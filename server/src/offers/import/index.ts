@@ -1,3 +1,1 @@
-import type { Feature } from '../../platform/services';
-
-export const priceLists: Feature = () => undefined;
+export { priceListRoutes as priceLists } from './routes';
