@@ -1,3 +1,1 @@
-import type { Feature } from '../../platform/services';
-
-export const orderDocuments: Feature = () => undefined;
+export { documentRoutes as orderDocuments } from './routes';

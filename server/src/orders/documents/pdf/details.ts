@@ -1,0 +1,48 @@
+import type { OrderFacts } from '../facts';
+import type { Reader } from '../reader';
+
+export type Detail = [label: string, value: string];
+
+/** Leaves out what the order does not state. */
+const stated = (details: [string, string | null | undefined][]): Detail[] =>
+  details.filter((detail): detail is Detail => Boolean(detail[1]));
+
+const ifKnown = <Value>(value: Value | null, format: (value: Value) => string) =>
+  value === null ? null : format(value);
+
+export function goodsDetails({ goods }: OrderFacts, reader: Reader): Detail[] {
+  const { fields, pdf, yes } = reader.texts;
+  return stated([
+    [fields.product, goods.productNames[reader.language]],
+    [fields.variety, goods.variety],
+    [fields.origin, ifKnown(goods.origin, reader.country)],
+    [fields.qualityClass, goods.qualityClass],
+    [fields.organic, goods.organic ? yes : null],
+    [fields.caliber, goods.caliber],
+    [fields.packaging, goods.packaging],
+    [fields.kgPerPackage, ifKnown(goods.netWeightKg, reader.number)],
+    [fields.packagesPerPallet, ifKnown(goods.packagesPerPallet, reader.number)],
+    [fields.sku, goods.sku],
+    [pdf.onOffer, ifKnown(goods.availablePackages, reader.number)],
+    [pdf.offerValidUntil, ifKnown(goods.validUntil, reader.moment)],
+  ]);
+}
+
+export function priceDetails(
+  { order, goods: { terms }, ordered: { prices }, offeredPrice, incoterm }: OrderFacts,
+  reader: Reader,
+): Detail[] {
+  const { fields, pdf } = reader.texts;
+  const money = (amount: number) => reader.money(amount, order.currency);
+  return stated([
+    [fields.pricePerPackage, money(prices.package)],
+    [fields.offeredPrice, ifKnown(offeredPrice, money)],
+    [fields.pricePerKg, ifKnown(prices.kg, money)],
+    [fields.pricePerPallet, ifKnown(prices.pallet, money)],
+    [fields.incoterm, incoterm],
+    [fields.paymentDays, ifKnown(terms.paymentDays, reader.number)],
+    [pdf.deliveryDays, terms.deliveryWeekdays?.map(reader.weekday).join(', ')],
+    [pdf.cutoff, terms.cutoffTime],
+    [pdf.minimum, ifKnown(terms.minimumPackages, reader.number)],
+  ]);
+}
