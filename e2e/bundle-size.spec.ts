@@ -1,6 +1,5 @@
 import { BUDGET_KB, measureBundleSize } from '../bench/bundle-size';
 import { newBuyer } from './support/actors';
-import { screensPreloaded } from './support/flows';
 import { expect, openTab, press, shown, test } from './support/test';
 
 test('the JavaScript that loads until Market paints is within its budget', async () => {
@@ -9,7 +8,7 @@ test('the JavaScript that loads until Market paints is within its budget', async
 
 test('a screen that was never opened still opens offline', async ({ server, open }) => {
   const page = await open(await newBuyer(server));
-  await screensPreloaded(page);
+  await expect(shown(page, 'Link a supplier to see offers.')).toBeVisible();
   await page.context().setOffline(true);
   await openTab(page, 'More');
   await press(page, 'Settings');

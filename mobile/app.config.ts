@@ -21,7 +21,8 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    // No async routes: React holds each nested lazy layout back by 300 ms, and every screen has to open offline.
+    'expo-router',
     [
       'expo-splash-screen',
       {

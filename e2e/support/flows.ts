@@ -19,6 +19,4 @@ export async function setUpCompanyOnScreen(page: Page, name: string, type = 'Who
   await press(page, 'Create company');
 }
 
-/** The web app fetches its other screens soon after the first. Wait for that before going offline. */
-export const screensPreloaded = (page: Page) =>
-  page.waitForFunction(() => performance.getEntriesByName('screens-preloaded').length > 0);
+export const screensPreloaded = (page: Page) => page.waitForLoadState();

@@ -7,7 +7,7 @@ import { useTheme } from '@/styles/theme';
 export function CrashScreen({ retry }: { retry: () => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  // On the web the usual cause is a screen's code that failed to load, and React remembers that until a reload.
+  // On the web the usual cause is a part of the app that failed to load, and React remembers that until a reload.
   const tryAgain = Platform.OS === 'web' ? () => window.location.reload() : retry;
   return (
     <Stack grow justify="center" style={{ backgroundColor: colors.background }}>

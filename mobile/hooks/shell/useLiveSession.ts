@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useInvalidateOn } from '@/hooks/useInvalidateOn';
 import { refreshAccount } from '@/services/account';
-import { preloadScreens } from '@/services/preload-screens';
 import { realtime } from '@/services/realtime';
 import { useSession } from '@/stores/session';
 
@@ -32,6 +31,4 @@ export function useLiveSession(): void {
     realtime.connect(token);
     return realtime.disconnect;
   }, [token, companyId]);
-
-  useEffect(() => (companyId ? preloadScreens() : undefined), [companyId]);
 }
