@@ -1,4 +1,5 @@
 import type { ErrorBody } from './errors/codes';
+import type { Message } from './negotiations/schema';
 import type { MarketChange } from './offers/schema';
 
 interface Identified {
@@ -16,8 +17,8 @@ export interface ServerEvents {
   'activity:new': Identified;
   /** A role, the team or the company's profile changed, so `GET /me` answers differently. */
   'company:updated': Identified;
-  'message:new': Identified & { threadId: string };
-  'proposal:changed': Identified & { threadId: string };
+  'message:new': Message;
+  'proposal:changed': Message;
 }
 export type ServerEventName = keyof ServerEvents;
 

@@ -1,3 +1,100 @@
 import type en from '../en/tenders';
 
-export default {} satisfies typeof en;
+export default {
+  title: {
+    buyer: 'Licitaciones',
+    supplier: 'Licitaciones recibidas',
+  },
+  one: 'Licitación',
+  new: 'Nueva licitación',
+  editDraft: 'Editar el borrador',
+  empty: {
+    buyer: {
+      title: 'Todavía no hay licitaciones.',
+      message: 'Pulse + para indicar lo que necesita y dejar que sus proveedores pujen.',
+    },
+    supplier: {
+      title: 'No ha recibido licitaciones.',
+      message: 'Cuando un cliente le invite a pujar, aparecerá aquí.',
+    },
+  },
+  status: {
+    draft: 'Borrador',
+    open: 'Abierta',
+    closed: 'Cerrada',
+    awarded: 'Adjudicada',
+    lost: 'Adjudicada a otro',
+    cancelled: 'Cancelada',
+  },
+  window: '{{from}} – {{to}}',
+  card: {
+    deadline: 'Plazo: {{deadline}}',
+    bids_one: '{{count, number}} puja, a {{price}}',
+    bids_other: '{{count, number}} pujas, desde {{price}}',
+    ownBid: 'Su puja: {{price}}',
+    noBid: {
+      buyer: 'Sin pujas',
+      supplier: 'No ha pujado',
+    },
+  },
+  sections: {
+    goods: 'Qué necesita',
+    dates: 'Fechas',
+    suppliers: 'Proveedores',
+  },
+  fields: {
+    product: 'Producto',
+    caliber: 'Calibre',
+    packaging: 'Envase',
+    netWeight: 'Peso neto',
+    target: 'Precio objetivo',
+    targetPerPackage: 'Precio objetivo por caja',
+    delivery: 'Entrega',
+    deliveryFrom: 'Entrega desde',
+    deliveryTo: 'Entrega hasta',
+    deadline: 'Plazo para pujar',
+    invited: 'Proveedores invitados',
+  },
+  hints: {
+    netWeight: 'De una caja, para ver las pujas por kg.',
+    target: 'Los proveedores nunca lo ven.',
+  },
+  inviteAll: 'Invitar a todos',
+  noSuppliers: 'Vincule un proveedor para invitarlo. Mientras tanto puede guardar un borrador.',
+  findSuppliers: 'Buscar',
+  launch: 'Lanzar la licitación',
+  launched: 'Licitación lanzada. Sus proveedores están invitados.',
+  saveDraft: 'Guardar como borrador',
+  draftSaved: 'Borrador guardado.',
+  draftNotice: 'Los proveedores no ven un borrador hasta que lo lance.',
+  editAndLaunch: 'Editar o lanzar',
+  bids: 'Pujas',
+  noBidsYet: 'Todavía no hay pujas. Aparecerán aquí según lleguen.',
+  noBids: 'No se recibió ninguna puja.',
+  bid: {
+    own: 'Su puja',
+    private: 'Solo la ve el comprador. Puede cambiarla mientras la licitación siga abierta.',
+    otherSide: 'Puede pujar un compañero de ventas o un administrador.',
+    note: 'Nota',
+    submit: 'Enviar la puja',
+    change: 'Cambiar la puja',
+    sent: 'Puja enviada.',
+    lowest: 'La más baja',
+    awarded: 'Ganadora',
+  },
+  award: {
+    action: 'Adjudicar',
+    title: '¿Adjudicar a esta puja?',
+    message:
+      'Se cerrará la licitación y se creará un pedido de {{packages}} a {{price}} con {{supplier}}: {{total}} en total.',
+    confirm: 'Adjudicar',
+    done: 'Licitación adjudicada y pedido realizado.',
+  },
+  cancel: {
+    action: 'Cancelar la licitación',
+    title: '¿Cancelar esta licitación?',
+    message: 'Se avisará a los proveedores invitados y no se podrá adjudicar ninguna puja.',
+    draftMessage: 'El borrador ya no se podrá lanzar.',
+    keep: 'Mantenerla',
+  },
+} satisfies typeof en;

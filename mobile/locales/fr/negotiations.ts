@@ -1,3 +1,58 @@
 import type en from '../en/negotiations';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Négociations',
+  one: 'Négociation',
+  empty: {
+    title: 'Aucune négociation pour le moment.',
+    buyer: 'Ouvrez une offre et touchez Négocier pour écrire à son fournisseur.',
+    supplier: 'Les messages et propositions de prix de vos clients apparaissent ici.',
+  },
+  state: {
+    toAnswer: 'À traiter',
+    waiting: 'En attente',
+    readOnly: 'Lecture seule',
+  },
+  status: {
+    open: 'Ouverte',
+    accepted: 'Acceptée',
+    declined: 'Refusée',
+    expired: 'Expirée',
+  },
+  caliber: 'Cal. {{caliber}}',
+  available_one: '{{count, number}} colis disponible',
+  available_other: '{{count, number}} colis disponibles',
+  offMarket: 'Hors marché actuellement',
+  noMessages: 'Aucun message pour le moment.',
+  noMessagesHint: 'Écrivez ci-dessous. Vos collègues et les leurs pourront le lire.',
+  message: 'Message',
+  proposal: 'Proposition',
+  propose: 'Proposer un prix',
+  sendProposal: 'Envoyer la proposition',
+  replacesOpen: 'Elle remplace la proposition ouverte.',
+  deal: '{{packages}} à {{price}}',
+  pricePerPackage: 'Prix par colis',
+  packages: 'Colis',
+  quantity: 'Quantité',
+  total: 'Total',
+  deliveryDate: 'Date de livraison',
+  deliveryDateHint: 'Sans date, le prochain jour de livraison du fournisseur.',
+  nextDeliveryDay: 'Prochain jour de livraison',
+  accept: {
+    title: 'Accepter cette proposition ?',
+    message: 'Cela crée une commande de {{packages}} à {{price}}, soit {{total}} au total.',
+    confirm: 'Accepter',
+  },
+  orderPlaced: 'Commande {{number}} passée.',
+  viewOrder: 'Voir la commande',
+  readOnly: {
+    linkEnded: 'Le lien a pris fin : cette discussion est en lecture seule.',
+    role: 'Votre rôle permet de lire cette discussion, mais pas d’y écrire.',
+  },
+  cannotOpen: {
+    title: 'Aucune discussion sur cette offre',
+    thread_read_only: 'Rien n’a été écrit à son sujet avant la fin du lien. Rétablissez-le pour envoyer un message.',
+    not_found: 'L’offre a été supprimée, ou son fournisseur n’est plus lié à vous.',
+    forbidden: 'Votre rôle ne permet pas d’en ouvrir une. Demandez à un collègue ou à un administrateur.',
+  },
+} satisfies typeof en;

@@ -1,3 +1,100 @@
 import type en from '../en/tenders';
 
-export default {} satisfies typeof en;
+export default {
+  title: {
+    buyer: 'Appels d’offres',
+    supplier: 'Appels d’offres reçus',
+  },
+  one: 'Appel d’offres',
+  new: 'Nouvel appel d’offres',
+  editDraft: 'Modifier le brouillon',
+  empty: {
+    buyer: {
+      title: 'Aucun appel d’offres pour le moment.',
+      message: 'Touchez + pour décrire votre besoin et laisser vos fournisseurs répondre.',
+    },
+    supplier: {
+      title: 'Aucun appel d’offres reçu.',
+      message: 'Quand un client vous invite à répondre, cela apparaît ici.',
+    },
+  },
+  status: {
+    draft: 'Brouillon',
+    open: 'Ouvert',
+    closed: 'Clos',
+    awarded: 'Attribué',
+    lost: 'Attribué à un autre',
+    cancelled: 'Annulé',
+  },
+  window: '{{from}} – {{to}}',
+  card: {
+    deadline: 'Date limite : {{deadline}}',
+    bids_one: '{{count, number}} réponse, à {{price}}',
+    bids_other: '{{count, number}} réponses, dès {{price}}',
+    ownBid: 'Votre réponse : {{price}}',
+    noBid: {
+      buyer: 'Aucune réponse',
+      supplier: 'Vous n’avez pas répondu',
+    },
+  },
+  sections: {
+    goods: 'Votre besoin',
+    dates: 'Dates',
+    suppliers: 'Fournisseurs',
+  },
+  fields: {
+    product: 'Produit',
+    caliber: 'Calibre',
+    packaging: 'Emballage',
+    netWeight: 'Poids net',
+    target: 'Prix cible',
+    targetPerPackage: 'Prix cible par colis',
+    delivery: 'Livraison',
+    deliveryFrom: 'Livraison à partir du',
+    deliveryTo: 'Livraison jusqu’au',
+    deadline: 'Date limite de réponse',
+    invited: 'Fournisseurs invités',
+  },
+  hints: {
+    netWeight: 'D’un colis, pour voir les prix au kg.',
+    target: 'Les fournisseurs ne le voient jamais.',
+  },
+  inviteAll: 'Tous les inviter',
+  noSuppliers: 'Liez un fournisseur pour l’inviter. En attendant, vous pouvez enregistrer un brouillon.',
+  findSuppliers: 'Chercher',
+  launch: 'Lancer l’appel d’offres',
+  launched: 'Appel d’offres lancé. Vos fournisseurs sont invités.',
+  saveDraft: 'Enregistrer en brouillon',
+  draftSaved: 'Brouillon enregistré.',
+  draftNotice: 'Les fournisseurs ne voient pas un brouillon avant son lancement.',
+  editAndLaunch: 'Modifier ou lancer',
+  bids: 'Réponses',
+  noBidsYet: 'Aucune réponse pour le moment. Elles s’affichent ici dès leur arrivée.',
+  noBids: 'Aucune réponse reçue.',
+  bid: {
+    own: 'Votre réponse',
+    private: 'Seul l’acheteur la voit. Vous pouvez la modifier tant que l’appel d’offres est ouvert.',
+    otherSide: 'Un collègue du côté vente, ou un administrateur, peut répondre.',
+    note: 'Note',
+    submit: 'Envoyer la réponse',
+    change: 'Modifier la réponse',
+    sent: 'Réponse envoyée.',
+    lowest: 'La plus basse',
+    awarded: 'Retenue',
+  },
+  award: {
+    action: 'Attribuer',
+    title: 'Retenir cette réponse ?',
+    message:
+      'Cela clôt l’appel d’offres et commande {{packages}} à {{price}} chez {{supplier}}, soit {{total}} au total.',
+    confirm: 'Attribuer',
+    done: 'Appel d’offres attribué et commande passée.',
+  },
+  cancel: {
+    action: 'Annuler l’appel d’offres',
+    title: 'Annuler cet appel d’offres ?',
+    message: 'Les fournisseurs invités seront prévenus et aucune réponse ne pourra être retenue.',
+    draftMessage: 'Le brouillon ne pourra plus être lancé.',
+    keep: 'Le garder',
+  },
+} satisfies typeof en;
