@@ -1,0 +1,158 @@
+import { HOUR_MS, toTimestamp } from '@fruit/domain/dates';
+import { inDays, link, linkedPair, newSupplier } from './support/actors';
+import { expect, press, shown, test } from './support/test';
+
+const status = (page) => page.getByTestId('tender-status').filter({ visible: true });
+const card = (page) => page.getByTestId('tender-card').filter({ visible: true });
+const field = (page, label) => page.getByLabel(label, { exact: true });
+const inUtc = { timezoneId: 'UTC' };
+
+async function fillTender(page, changes = {}) {
+  const values = {
+    Caliber: '3',
+    Packaging: 'Carton',
+    Packages: '100',
+    'Net weight': '10',
+    'Target price per package': '9.87',
+    'Delivery from': inDays(3),
+    'Delivery until': inDays(5),
+    'Deadline for bids': toTimestamp(Date.now() + HOUR_MS).slice(0, 16),
+    ...changes,
+  };
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+const launch = (buyer, supplier, msToDeadline) =>
+  buyer.post('/tenders', {
+    productId: 'orange',
+    packages: 100,
+    deliveryFrom: inDays(3),
+    deliveryTo: inDays(5),
+    deadline: toTimestamp(Date.now() + msToDeadline),
+    invitedSupplierIds: [supplier.company.id],
+  });
+
+async function bid(page, price) {
+  await field(page, 'Price per package').fill(price);
+  await press(page, 'Submit bid');
+}
+
+test('check 7, tender: two suppliers bid, each sees only its own, and the award makes a linked order', async ({
+  server,
+  open,
+}) => {
+  const { buyer, supplier: first } = await linkedPair(server);
+  const second = await newSupplier(server, { name: 'Agrumes du Cap' });
+  await link(buyer, second);
+  const buying = await open(buyer, undefined, inUtc);
+  await buying.getByTestId('stat-tenders-value').click();
+  await press(buying, 'New tender');
+  await buying.getByRole('button', { name: /^Product/ }).click();
+  await buying
+    .getByRole('dialog')
+    .getByRole('textbox')
+    .or(buying.getByRole('dialog').getByRole('searchbox'))
+    .fill('orange');
+  await buying.getByRole('dialog').getByText('Orange', { exact: true }).first().click();
+  await fillTender(buying);
+  await press(buying, 'Invite all');
+  await press(buying, 'Launch tender');
+  await expect(status(buying)).toHaveText('Open');
+
+  const [dear, cheap] = [await open(first, '/tenders'), await open(second, '/tenders')];
+  await card(dear).click();
+  await bid(dear, '11.50');
+  await card(cheap).click();
+  await bid(cheap, '10.75');
+  await expect(buying.getByTestId('bid')).toContainText([
+    /Agrumes du Cap.*€10\.75.*€1\.08/,
+    /Frutas del Sur.*€11\.50.*€1\.15/,
+  ]);
+  for (const [page, own, secrets] of [
+    [dear, '€11.50', /Agrumes du Cap|10\.75|9\.87/],
+    [cheap, '€10.75', /Frutas del Sur|11\.50|9\.87/],
+  ]) {
+    await page.reload();
+    await expect(page.getByTestId('bid')).toContainText(own);
+    await expect(page.locator('body')).not.toContainText(secrets);
+  }
+
+  await buying.getByTestId('bid').first().getByRole('button', { name: 'Award' }).click();
+  await press(buying, 'Award and order');
+  for (const page of [buying, cheap]) await expect(status(page)).toHaveText('Awarded');
+  await expect(status(dear)).toHaveText('Awarded to another');
+  const { items } = await buyer.get('/orders');
+  expect(items).toMatchObject([
+    { source: 'tender', supplierCompanyId: second.company.id, pricePerPackage: 10.75, packages: 100 },
+  ]);
+  await press(buying, 'View order');
+  await expect(buying).toHaveURL(`/orders/${items[0].id}`);
+});
+
+test('check 8, late bid: after the deadline a bid fails with "Tender closed."', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const page = await open(supplier, '/tenders');
+  await expect(shown(page, 'No tender invitations.')).toBeVisible();
+  const { id } = await launch(buyer, supplier, 10_000);
+  await card(page).click();
+  await field(page, 'Price per package').fill('11');
+  await expect
+    .poll(async () => (await buyer.get(`/tenders/${id}`)).status, { timeout: 20_000, intervals: [500] })
+    .toBe('closed');
+
+  const answer = page.waitForResponse(/\/bids$/);
+  await press(page, 'Submit bid');
+  expect((await answer).status()).toBe(409);
+  await expect(status(page)).toHaveText('Closed');
+  await expect(shown(page, 'Tender closed.')).toBeVisible();
+  expect((await buyer.get(`/tenders/${id}`)).bids).toEqual([]);
+});
+
+test('a draft is checked, saved, edited, launched and cancelled', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const page = await open(buyer, '/tenders/new?productId=orange', inUtc);
+  await fillTender(page, { 'Delivery until': inDays(2), 'Deadline for bids': `${inDays(-1)}T10:00` });
+  await press(page, 'Launch tender');
+  for (const text of ['Must be in the future.', /window must end on or after/, 'Invite at least one supplier.'])
+    await expect(shown(page, text)).toBeVisible();
+
+  await fillTender(page);
+  await press(page, 'Save as draft');
+  await expect(status(page)).toHaveText('Draft');
+  await press(page, 'Edit or launch');
+  await expect(field(page, 'Target price per package')).toHaveValue('9.87');
+  await field(page, 'Packages').fill('80');
+  await page.getByRole('checkbox', { name: 'Frutas del Sur' }).click();
+  await press(page, 'Launch tender');
+  await expect(status(page)).toHaveText('Open');
+  expect((await supplier.get('/tenders')).items).toMatchObject([{ packages: 80 }]);
+
+  await press(page, 'Cancel tender');
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel tender' }).click();
+  await expect(status(page)).toHaveText('Cancelled');
+});
+
+test('a supplier changes its bid, but not beyond the tender nor offline, and loses sight of it with the link', async ({
+  server,
+  open,
+  allowConsoleErrors,
+}) => {
+  allowConsoleErrors(/WebSocket/, /status of 404/);
+  const { buyer, supplier, link: partnership } = await linkedPair(server);
+  const { id } = await launch(buyer, supplier, HOUR_MS);
+  const page = await open(supplier, `/tenders/${id}`);
+  await bid(page, '11');
+  await press(page, 'Change bid');
+  await field(page, 'Packages').fill('101');
+  await bid(page, '10,5');
+  await expect(shown(page, 'Must be at most 100.')).toBeVisible();
+  await field(page, 'Packages').fill('60');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Submit bid' })).toBeDisabled();
+  await page.context().setOffline(false);
+  await press(page, 'Submit bid');
+  await expect(page.getByTestId('bid')).toContainText('€630.00');
+
+  await buyer.patch(`/partner-links/${partnership.id}/status`, { status: 'ended' });
+  await expect(shown(page, 'This was not found, or is no longer yours to see.')).toBeVisible();
+});
