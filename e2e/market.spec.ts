@@ -1,5 +1,5 @@
 import { link, linkedPair, moveOrder, newAddress, newSupplier, placeOrder, publishOffer } from './support/actors';
-import { screensPreloaded, setUpCompanyOnScreen, signInOnScreen } from './support/flows';
+import { setUpCompanyOnScreen, signInOnScreen } from './support/flows';
 import { expect, openTab, press, shown, test } from './support/test';
 
 const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
@@ -67,7 +67,6 @@ test('check 11, offline: Market shows the banner and Order is disabled', async (
   const page = await open(buyer);
   await expect(page.getByRole('button', { name: /^Order from/ })).toBeEnabled();
 
-  await screensPreloaded(page);
   await page.context().setOffline(true);
   await expect(shown(page, /Offline · Last updated \d\d:\d\d$/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Order from/ })).toBeDisabled();

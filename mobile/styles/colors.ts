@@ -1,5 +1,6 @@
 /** What a status means. Each tone has one colour everywhere: dark text on a pale tint. */
-export type Tone = 'neutral' | 'accent' | 'info' | 'success' | 'warning' | 'danger';
+export const TONES = ['neutral', 'accent', 'info', 'success', 'warning', 'danger'] as const;
+export type Tone = (typeof TONES)[number];
 
 export const lightColors = {
   background: '#FFFFFF',

@@ -1,70 +1,72 @@
 import { searchProducts } from '@fruit/domain/catalog/search';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SearchSelect } from '@/components/form/SearchSelect';
-import { Select } from '@/components/form/Select';
+import { Select, type Choice } from '@/components/form/Select';
 import { Toggle } from '@/components/form/Toggle';
 import { useProducts } from '@/hooks/catalog/useProducts';
-import { useFilterChoices, type ChoiceFilter } from '@/hooks/market/useFilterChoices';
+import { useFilterChoices, useFilterNames, type ChoiceFilter } from '@/hooks/market/useFilterChoices';
 import { currentLanguage } from '@/locales/i18n';
 import { setFilters, useMarketFilters } from '@/stores/market/filters';
 import { makeStyles } from '@/styles/theme';
 
 const OFFER_FILTERS = ['origin', 'supplierId', 'caliber', 'qualityClass'] as const;
 
-/** Given a product, as in Compare, it leaves out the filters that choose one. */
-export function FilterFields({ productId }: { productId?: string }) {
+interface FilterFieldProps {
+  filter: ChoiceFilter;
+  choices: readonly Choice<string>[];
+}
+
+/** Reads only its own value, so that setting one filter does not draw the options of all. */
+const FilterField = memo(function FilterField({ filter, choices }: FilterFieldProps) {
   const { t } = useTranslation('market');
   const styles = useStyles();
-  const filters = useMarketFilters((state) => state.filters);
   const products = useProducts();
-  const choicesOf = useFilterChoices(productId);
-  const all = t('filter.all');
-
-  const select = (filter: ChoiceFilter) => (
-    <View key={filter} style={styles.field}>
-      <Select
-        label={t(`fields.${filter}`)}
-        options={[{ value: '', label: all }, ...choicesOf(filter)]}
-        value={filters[filter]}
-        onChange={(value) =>
-          setFilters(filter === 'category' ? { category: value, productId: '' } : { [filter]: value })
-        }
-      />
-    </View>
-  );
-  const onOffer = choicesOf('productId');
+  const nameOf = useFilterNames()[filter];
+  const value = useMarketFilters(({ filters }) => filters[filter]);
+  // What was chosen may have left the market since.
+  const options =
+    !value || choices.some((choice) => choice.value === value)
+      ? choices
+      : [{ value, label: nameOf(value) }, ...choices];
+  const field = {
+    label: t(`fields.${filter}`),
+    value,
+    onChange: (chosen: string) => setFilters({ ...(filter === 'category' && { productId: '' }), [filter]: chosen }),
+  };
   const findProducts = (query: string) =>
     searchProducts([...products.values()], query, currentLanguage()).flatMap(({ id }) =>
-      onOffer.filter(({ value }) => value === id),
+      options.filter((option) => option.value === id),
     );
+  return (
+    <View style={styles.field}>
+      {filter === 'productId' ? (
+        <SearchSelect {...field} placeholder={t('filter.all')} options={options} search={findProducts} />
+      ) : (
+        <Select {...field} options={[{ value: '', label: t('filter.all') }, ...options]} />
+      )}
+    </View>
+  );
+});
 
+/** Given a product, as in Compare, it leaves out the filters that choose one. */
+export const FilterFields = memo(function FilterFields({ productId }: { productId?: string }) {
+  const { t } = useTranslation('market');
+  const styles = useStyles();
+  const organic = useMarketFilters(({ filters }) => filters.organic);
+  const choices = useFilterChoices(productId);
   return (
     <View style={styles.fields}>
-      {!productId && select('category')}
-      {!productId && (
-        <View style={styles.field}>
-          <SearchSelect
-            label={t('fields.productId')}
-            placeholder={all}
-            options={onOffer}
-            search={findProducts}
-            value={filters.productId}
-            onChange={(id) => setFilters({ productId: id })}
-          />
-        </View>
-      )}
-      {OFFER_FILTERS.map(select)}
+      {(productId ? OFFER_FILTERS : (['category', 'productId', ...OFFER_FILTERS] as const)).map((filter) => (
+        <FilterField key={filter} filter={filter} choices={choices[filter]} />
+      ))}
       <View style={styles.field}>
-        <Toggle
-          label={t('filter.organicOnly')}
-          value={filters.organic}
-          onChange={(organic) => setFilters({ organic })}
-        />
+        <Toggle label={t('filter.organicOnly')} value={organic} onChange={(only) => setFilters({ organic: only })} />
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },

@@ -41,7 +41,7 @@ export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { pro
             <Icon name="chevron-right" size={16} />
           </View>
           <View style={[styles.line, styles.figures]}>
-            <AppText variant="caption" color="secondary">
+            <AppText variant="caption" color="secondary" numberOfLines={1} grow>
               {counts}
             </AppText>
             <AppText variant="caption" weight="semibold" figures>
@@ -80,5 +80,5 @@ const useStyles = makeStyles(({ colors, space }) => ({
   },
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  figures: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.xs },
+  figures: { columnGap: space.xs },
 }));

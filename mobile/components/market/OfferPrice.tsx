@@ -1,10 +1,13 @@
 import type { Offer } from '@fruit/domain/offers/schema';
 import { priceIn } from '@fruit/domain/units';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useUnit } from '@/hooks/session';
 import { percentOver } from '@/stores/market/figures';
 import { formatAmount, formatMoney, formatPercent } from '@/utils/numbers';
+
+const styles = StyleSheet.create({ price: { lineHeight: 22 } });
 
 /** The price in the chosen unit. In another currency than the company's it is amber and names that currency. */
 export function OfferPrice({ offer, foreign }: { offer: Offer; foreign: boolean }) {
@@ -17,7 +20,7 @@ export function OfferPrice({ offer, foreign }: { offer: Offer; foreign: boolean 
       color={foreign ? 'warning' : 'default'}
       figures
       testID="offer-price"
-      style={{ lineHeight: 22 }}
+      style={styles.price}
     >
       {foreign ? `${formatAmount(price)}\u00a0${offer.currency}` : formatMoney(price, offer.currency)}
       <AppText variant="caption" color={foreign ? 'warning' : 'secondary'}>

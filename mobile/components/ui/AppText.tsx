@@ -1,6 +1,6 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
-import type { Colors, Tone } from '@/styles/colors';
-import { useTheme } from '@/styles/theme';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { TONES, type Colors, type Tone } from '@/styles/colors';
+import { makeStyles } from '@/styles/theme';
 import { fonts, typography, type FontWeight, type TextVariant } from '@/styles/tokens';
 
 export type TextColor = 'default' | 'secondary' | 'onAccent' | 'onDanger' | 'onInverse' | Tone;
@@ -23,8 +23,23 @@ interface AppTextProps extends TextProps {
   grow?: boolean;
 }
 
-const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
-const growing: TextStyle = { flex: 1 };
+const TEXT_COLORS: TextColor[] = ['default', 'secondary', 'onAccent', 'onDanger', 'onInverse', ...TONES];
+
+// Everything is in a style sheet, since on the web a plain style object is compiled again on every render.
+const variants = StyleSheet.create(typography);
+const options = StyleSheet.create({
+  regular: { fontFamily: fonts.regular },
+  semibold: { fontFamily: fonts.semibold },
+  bold: { fontFamily: fonts.bold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  figures: { fontVariant: ['tabular-nums'] },
+  grow: { flex: 1 },
+});
+const useColors = makeStyles(({ colors }) =>
+  Object.fromEntries(TEXT_COLORS.map((name) => [name, { color: resolveTextColor(colors, name) }])),
+);
 
 export function AppText({
   variant = 'body',
@@ -36,18 +51,18 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={1.6}
       {...rest}
       style={[
-        typography[variant],
-        { color: resolveTextColor(colors, color) },
-        weight && { fontFamily: fonts[weight] },
-        align && { textAlign: align },
-        figures && tabular,
-        grow && growing,
+        variants[variant],
+        colors[color],
+        weight && options[weight],
+        align && options[align],
+        figures && options.figures,
+        grow && options.grow,
         style,
       ]}
     />

@@ -1,4 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { memo } from 'react';
 import { useTheme } from '@/styles/theme';
 import { resolveTextColor, type TextColor } from './AppText';
 
@@ -11,8 +12,8 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, color = 'accent' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'accent' }: IconProps) {
   const { colors } = useTheme();
   const tint = color === 'accent' ? colors.accent : resolveTextColor(colors, color);
   return <MaterialIcons name={name} size={size} color={tint} allowFontScaling={false} aria-hidden />;
-}
+});

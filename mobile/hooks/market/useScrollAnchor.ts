@@ -13,6 +13,8 @@ export function useScrollAnchor(handWatchers: ReturnType<typeof useSteadyMarket>
   const [anchored, setAnchored] = useState(false);
   return {
     ...handWatchers,
+    // Every row that is drawn ahead is drawn again at each key of a search.
+    drawDistance: anchored ? 400 : 0,
     maintainVisibleContentPosition: { disabled: !anchored },
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
       handWatchers.onScroll();

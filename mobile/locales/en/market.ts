@@ -86,6 +86,7 @@ export default {
       soldOut: 'Sold out',
       paused: 'Paused',
     },
+    unavailable: 'This offer cannot be ordered at the moment.',
     withdrawn: 'This offer is no longer available.',
     withdrawnHint: 'It was deleted, or the link with its supplier has ended.',
     toMarket: 'Back to the market',

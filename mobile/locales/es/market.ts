@@ -86,6 +86,7 @@ export default {
       soldOut: 'Agotada',
       paused: 'En pausa',
     },
+    unavailable: 'Esta oferta no se puede pedir por ahora.',
     withdrawn: 'Esta oferta ya no está disponible.',
     withdrawnHint: 'Se eliminó, o el vínculo con su proveedor terminó.',
     toMarket: 'Volver al mercado',

@@ -87,6 +87,7 @@ export default {
       soldOut: 'Épuisée',
       paused: 'En pause',
     },
+    unavailable: 'Cette offre ne peut pas être commandée pour le moment.',
     withdrawn: 'Cette offre n’est plus disponible.',
     withdrawnHint: 'Elle a été supprimée, ou le lien avec son fournisseur a pris fin.',
     toMarket: 'Retour au marché',
