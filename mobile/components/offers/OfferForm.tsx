@@ -2,6 +2,7 @@ import { CURRENCY_CODES } from '@fruit/domain/iso-codes';
 import { DEFAULT_VALIDITY_DAYS, QUALITY_CLASSES } from '@fruit/domain/offers/status';
 import { useTranslation } from 'react-i18next';
 import { ProductField } from '@/components/catalog/ProductField';
+import { CertificatesField } from '@/components/certificates/CertificatesField';
 import { CountryField } from '@/components/form/CountryField';
 import { FormActions } from '@/components/form/FormActions';
 import { MomentField } from '@/components/form/MomentField';
@@ -63,6 +64,7 @@ export function OfferForm(source: OfferFormSource) {
 
       <Section title={t('form.more')} gap="md">
         <TextField control={control} name="sku" kind="code" label={t('form.sku')} hint={t('form.skuHint')} />
+<CertificatesField control={control} name="certificateIds" />
       </Section>
 
       <Stack gap="sm">

@@ -1,12 +1,26 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { IncomingOrders } from '@/components/orders/IncomingOrders';
+import { useOwnOffers } from '@/hooks/offers/useOwnOffers';
+import { useIncomingOrders } from '@/hooks/orders/useIncomingOrders';
+import { useCompany } from '@/hooks/session';
+import { HomeTabs } from './HomeTabs';
 import { MyOffers } from './MyOffers';
 
+/** `?list=` names the list that shows. */
 export function SupplierHome() {
   const { t } = useTranslation('offers');
+  const { list } = useLocalSearchParams<{ list?: string }>();
+  const tabs = [
+    { name: 'offers', label: t('home.offers'), count: useOwnOffers().data?.length, content: <MyOffers /> },
+    { name: 'orders', label: t('home.orders'), count: useIncomingOrders().count, needsAnswer: true, content: <IncomingOrders /> },
+  ] as const;
+  const current = tabs.find(({ name }) => name === list) ?? tabs[0];
   return (
-    <Screen title={t('home.offers')} scroll={false}>
-      <MyOffers />
+    <Screen title={useCompany().name} scroll={false}>
+      <HomeTabs tabs={tabs} current={current.name} onChange={(name) => router.setParams({ list: name })} />
+      {current.content}
     </Screen>
   );
 }

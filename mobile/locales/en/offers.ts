@@ -91,7 +91,6 @@ export default {
     "validUntilHint": "Leave empty for {{days}} days from now.",
     "sku": "SKU",
     "skuHint": "Your own code. Imported price lists find the offer by it.",
-    "certificates": "Certificates and analyses",
     "publish": "Publish",
     "saveDraft": "Save as draft",
     "expired": "This offer has expired. Saving renews it for {{days}} days, or until the date that you set.",

@@ -93,7 +93,6 @@ export default {
     "validUntilHint": "Déjelo vacío para {{days}} días desde ahora.",
     "sku": "Referencia",
     "skuHint": "Su propio código. Las tarifas importadas encuentran la oferta por él.",
-    "certificates": "Certificados y análisis",
     "publish": "Publicar",
     "saveDraft": "Guardar como borrador",
     "expired": "Esta oferta ha caducado. Al guardarla se renueva por {{days}} días, o hasta la fecha que indique.",

@@ -93,7 +93,6 @@ export default {
     "validUntilHint": "Laissez vide pour {{days}} jours à partir de maintenant.",
     "sku": "Référence",
     "skuHint": "Votre propre code. Les tarifs importés retrouvent l’offre grâce à lui.",
-    "certificates": "Certificats et analyses",
     "publish": "Publier",
     "saveDraft": "Enregistrer comme brouillon",
     "expired": "Cette offre a expiré. L’enregistrer la prolonge de {{days}} jours, ou jusqu’à la date que vous fixez.",
