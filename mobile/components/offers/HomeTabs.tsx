@@ -22,11 +22,22 @@ export function HomeTabs<Name extends string>({ tabs, current, onChange }: HomeT
         const urgent = needsAnswer && Boolean(count);
         const color = selected ? 'accent' : 'secondary';
         return (
-          <Touchable key={name} role="tab" aria-selected={selected} onPress={() => onChange(name)} style={[styles.tab, selected && styles.selected]}>
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={count === undefined ? label : `${label}, ${formatNumber(count)}`}
+            aria-selected={selected}
+            onPress={() => onChange(name)}
+            style={[styles.tab, selected && styles.selected]}
+          >
             <View style={[styles.count, urgent && styles.urgent]}>
-              <AppText variant="strong" weight="bold" color={urgent ? 'onAccent' : color} figures>{count === undefined ? '–' : formatNumber(count)}</AppText>
+              <AppText variant="strong" weight="bold" color={urgent ? 'onAccent' : color} figures>
+                {count === undefined ? '–' : formatNumber(count)}
+              </AppText>
             </View>
-            <AppText variant="caption" weight="semibold" color={color} align="center" maxFontSizeMultiplier={1.2}>{label}</AppText>
+            <AppText variant="caption" weight="semibold" color={color} align="center" maxFontSizeMultiplier={1.2}>
+              {label}
+            </AppText>
           </Touchable>
         );
       })}
@@ -36,7 +47,16 @@ export function HomeTabs<Name extends string>({ tabs, current, onChange }: HomeT
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   tabs: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.xs, paddingHorizontal: 2, borderBottomWidth: 3, borderColor: 'transparent' },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingHorizontal: 2,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
   selected: { borderColor: colors.accent },
   count: { paddingHorizontal: space.sm, borderRadius: radius.round },
   urgent: { backgroundColor: colors.accent },
