@@ -1,6 +1,9 @@
+import { MIME_TYPES } from '@fruit/domain/files';
 import type { CertificateSnapshot } from '@fruit/domain/orders/schema';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DownloadProgress } from '@/components/files/DownloadProgress';
+import { preparePdfPages } from '@/components/files/pdf-pages';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -29,6 +32,11 @@ export function CertificateCard({ certificate, actions, removal, on }: Certifica
   const isDownloaded = actions.isDownloaded(id);
   const isReachable = useOnline() || isDownloaded;
   const progress = actions.progressOf(id);
+
+  const isKeptPdf = isDownloaded && certificate.mime === MIME_TYPES.pdf;
+  useEffect(() => {
+    if (isKeptPdf) preparePdfPages();
+  }, [isKeptPdf]);
 
   const footer = (
     <Row grow gap="none">

@@ -1,7 +1,7 @@
 import { hasExpired } from '@fruit/domain/certificates/rules';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
-import { useToday } from '@/hooks/certificates/useToday';
+import { useToday } from '@/hooks/orders/useToday';
 
 export function ExpiredBadge({ certificate, on }: { certificate: { expiresAt: string | null }; on?: string }) {
   const { t } = useTranslation('certificates');

@@ -1,4 +1,4 @@
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loading } from '@/components/data/Loading';
@@ -21,16 +21,14 @@ export function PdfViewer({ file, zoom, onFailure }: PdfViewerProps) {
   return (
     <View style={{ flex: 1, backgroundColor: colors.panel }}>
       {!isOpen && <Loading />}
-      <Suspense>
-        <PdfPages
-          zoom={zoom}
-          pageWord={t('page')}
-          paper={colors.paper}
-          readBase64={() => device.readBase64(file)}
-          onOpen={async () => setOpen(true)}
-          onFailure={async () => onFailure()}
-        />
-      </Suspense>
+      <PdfPages
+        zoom={zoom}
+        pageWord={t('page')}
+        paper={colors.paper}
+        readBase64={() => device.readBase64(file)}
+        onOpen={async () => setOpen(true)}
+        onFailure={async () => onFailure()}
+      />
     </View>
   );
 }

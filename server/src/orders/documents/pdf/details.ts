@@ -13,8 +13,6 @@ const ifKnown = <Value>(value: Value | null, format: (value: Value) => string) =
 export function goodsDetails({ goods }: OrderFacts, reader: Reader): Detail[] {
   const { fields, pdf, yes } = reader.texts;
   return stated([
-    [fields.product, goods.productNames[reader.language]],
-    [fields.variety, goods.variety],
     [fields.origin, ifKnown(goods.origin, reader.country)],
     [fields.qualityClass, goods.qualityClass],
     [fields.organic, goods.organic ? yes : null],
@@ -24,24 +22,25 @@ export function goodsDetails({ goods }: OrderFacts, reader: Reader): Detail[] {
     [fields.packagesPerPallet, ifKnown(goods.packagesPerPallet, reader.number)],
     [fields.sku, goods.sku],
     [pdf.onOffer, ifKnown(goods.availablePackages, reader.number)],
-    [pdf.offerValidUntil, ifKnown(goods.validUntil, reader.moment)],
   ]);
 }
 
 export function priceDetails(
-  { order, goods: { terms }, ordered: { prices }, offeredPrice, incoterm }: OrderFacts,
+  { order, goods: { terms, validUntil }, ordered: { prices }, offeredPrice, incoterm }: OrderFacts,
   reader: Reader,
 ): Detail[] {
   const { fields, pdf } = reader.texts;
+  const weekdays = terms.deliveryWeekdays ?? [];
   const money = (amount: number) => reader.money(amount, order.currency);
   return stated([
     [fields.pricePerPackage, money(prices.package)],
     [fields.offeredPrice, ifKnown(offeredPrice, money)],
     [fields.pricePerKg, ifKnown(prices.kg, money)],
     [fields.pricePerPallet, ifKnown(prices.pallet, money)],
+    [pdf.offerValidUntil, ifKnown(validUntil, reader.moment)],
     [fields.incoterm, incoterm],
     [fields.paymentDays, ifKnown(terms.paymentDays, reader.number)],
-    [pdf.deliveryDays, terms.deliveryWeekdays?.map(reader.weekday).join(', ')],
+    [pdf.deliveryDays, weekdays.length === 7 ? pdf.everyDay : weekdays.map(reader.weekday).join(', ')],
     [pdf.cutoff, terms.cutoffTime],
     [pdf.minimum, ifKnown(terms.minimumPackages, reader.number)],
   ]);

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Order } from '@fruit/domain/orders/schema';
 import { fillIn } from '@fruit/domain/text';
 import { factsOf } from '../facts';
@@ -24,7 +25,10 @@ export async function orderPdf(order: Order, reader: Reader, appUrl: string): Pr
   const title = `${texts.order} ${order.number}`;
   const paper = await Paper.open({ title, language, date: new Date(order.history.at(-1)?.at ?? order.deliveryDate) });
   const facts = factsOf(order);
-  for (const print of SECTIONS) print(paper, facts, reader, appUrl);
+  for (const print of SECTIONS) {
+    print(paper, facts, reader, appUrl);
+    await letOthersRun();
+  }
   return paper.close((page, pages) => [
     { text: fillIn(texts.pdf.footer, { zone: timeZone }), span: [0, 0.78], style: STYLES.small },
     { text: `${order.number}  ·  ${page} / ${pages}`, span: [0.8, 1], style: STYLES.small, align: 'right' },

@@ -13,13 +13,11 @@ export interface Cell {
 }
 
 const MARGINS = { top: 44, right: 48, bottom: 60, left: 48 };
-const ROW_GAP = 3.5;
-const SECTION_GAP = 14;
+const ROW_GAP = 3;
+const SECTION_GAP = 13;
 const PANEL_PADDING = 12;
 /** A heading is never left at the foot of a page without a few lines under it. */
 const HEADING_ROOM = 64;
-// Inter would otherwise redraw what users typed: "4x2" with a multiplication sign, "->" as an arrow.
-const FEATURES = { calt: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
 
 /** pdfkit's own fonts lack letters such as Ł, ź and Ş. */
 const readFont = (weight: string) =>
@@ -30,6 +28,8 @@ const printable = (text: string) =>
     .normalize()
     .replace(/\r\n?/g, '\n')
     .replace(/\t/g, ' ')
+    // French groups digits with a space that Inter draws too thin to see.
+    .replace(/\u202f/g, '\u00a0')
     .replace(/\n{3,}/g, '\n\n');
 
 /** A4 pages that are filled from the top, row by row. */
@@ -72,7 +72,6 @@ export class Paper {
       link,
       underline: link !== undefined,
       lineGap: 1,
-      features: FEATURES,
     };
   }
 

@@ -70,6 +70,7 @@ export const en = {
     onOffer: 'Packages on offer',
     offerValidUntil: 'Offer valid until',
     deliveryDays: 'Delivery days',
+    everyDay: 'Every day',
     cutoff: 'Daily cut-off',
     minimum: 'Minimum packages',
     certificates: 'Certificates',

@@ -72,6 +72,7 @@ export const es: DocumentTexts = {
     onOffer: 'Cajas ofertadas',
     offerValidUntil: 'Oferta válida hasta',
     deliveryDays: 'Días de entrega',
+    everyDay: 'Todos los días',
     cutoff: 'Hora límite',
     minimum: 'Mínimo de cajas',
     certificates: 'Certificados',

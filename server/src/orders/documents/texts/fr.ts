@@ -72,6 +72,7 @@ export const fr: DocumentTexts = {
     onOffer: 'Colis proposés',
     offerValidUntil: 'Offre valable jusqu’au',
     deliveryDays: 'Jours de livraison',
+    everyDay: 'Tous les jours',
     cutoff: 'Heure limite',
     minimum: 'Minimum de colis',
     certificates: 'Certificats',
