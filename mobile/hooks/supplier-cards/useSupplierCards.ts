@@ -28,3 +28,5 @@ export function rememberCard(card: SupplierCard): void {
     (cards) => cards && [...cards.filter(({ id }) => id !== card.id), card],
   );
 }
+
+export const refreshCards = () => queryClient.invalidateQueries({ queryKey: CARDS });

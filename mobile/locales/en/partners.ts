@@ -7,7 +7,6 @@ export default {
   vat: 'VAT {{number}}',
   adminsOnly: 'Only an admin of your company can manage links.',
   standing: {
-    active: 'Active',
     sent: 'Request sent',
     incoming: 'Awaits you',
     declined: 'Declined',
@@ -56,7 +55,7 @@ export default {
       supplier: 'You offered to supply them',
     },
     since: 'Linked since',
-    termsFirst: 'Set terms first',
+    termsFirst: 'Open to set their terms before you accept.',
     withdraw: 'Withdraw',
     askAgain: 'Ask again',
     end: 'End link',
@@ -76,7 +75,6 @@ export default {
   },
   request: {
     title: 'Ask for a link',
-    open: 'Ask to link',
     side: 'You want to',
     as: {
       buyer: 'Buy from them',
@@ -96,6 +94,7 @@ export default {
     search: 'Name, city or VAT number',
     type: 'Type',
     country: 'Country',
+    own: 'Your company',
     any: 'All',
     start: 'Who do you trade with?',
     startHint: 'Type a name, or filter by type and country.',
@@ -204,9 +203,6 @@ export default {
     confirmed: 'Orders confirmed',
     lastOrder: 'Last order',
     certificates: 'Certificates and analyses',
-    profile: 'Company',
-    address: 'Address',
-    vatNumber: 'VAT number',
     otherSide: {
       buyer: 'They are also your customer',
       supplier: 'They are also your supplier',

@@ -9,7 +9,6 @@ export default {
   vat: 'NIF {{number}}',
   adminsOnly: 'Solo un administrador de su empresa puede gestionar los vínculos.',
   standing: {
-    active: 'Activo',
     sent: 'Solicitud enviada',
     incoming: 'Por responder',
     declined: 'Rechazado',
@@ -58,7 +57,7 @@ export default {
       supplier: 'Se ha ofrecido como proveedor',
     },
     since: 'Vinculados desde',
-    termsFirst: 'Fijar condiciones',
+    termsFirst: 'Abra para fijar sus condiciones antes de aceptar.',
     withdraw: 'Retirar',
     askAgain: 'Volver a pedir',
     end: 'Finalizar vínculo',
@@ -78,7 +77,6 @@ export default {
   },
   request: {
     title: 'Pedir un vínculo',
-    open: 'Pedir vínculo',
     side: 'Usted quiere',
     as: {
       buyer: 'Comprarles',
@@ -98,6 +96,7 @@ export default {
     search: 'Nombre, ciudad o NIF',
     type: 'Tipo',
     country: 'País',
+    own: 'Su empresa',
     any: 'Todos',
     start: '¿Con quién trabaja?',
     startHint: 'Escriba un nombre o filtre por tipo y país.',
@@ -207,9 +206,6 @@ export default {
     confirmed: 'Pedidos confirmados',
     lastOrder: 'Último pedido',
     certificates: 'Certificados y análisis',
-    profile: 'Empresa',
-    address: 'Dirección',
-    vatNumber: 'NIF',
     otherSide: {
       buyer: 'También es su cliente',
       supplier: 'También es su proveedor',

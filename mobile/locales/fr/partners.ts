@@ -9,7 +9,6 @@ export default {
   vat: 'TVA {{number}}',
   adminsOnly: 'Seul un administrateur de votre entreprise peut gérer les liens.',
   standing: {
-    active: 'Actif',
     sent: 'Demande envoyée',
     incoming: 'À traiter',
     declined: 'Refusé',
@@ -58,7 +57,7 @@ export default {
       supplier: 'Vous avez proposé de les fournir',
     },
     since: 'Liés depuis le',
-    termsFirst: 'Fixer les conditions',
+    termsFirst: 'Ouvrez pour fixer ses conditions avant d’accepter.',
     withdraw: 'Retirer',
     askAgain: 'Redemander',
     end: 'Mettre fin au lien',
@@ -79,7 +78,6 @@ export default {
   },
   request: {
     title: 'Demander un lien',
-    open: 'Demander un lien',
     side: 'Vous souhaitez',
     as: {
       buyer: 'Leur acheter',
@@ -99,6 +97,7 @@ export default {
     search: 'Nom, ville ou n° de TVA',
     type: 'Type',
     country: 'Pays',
+    own: 'Votre entreprise',
     any: 'Tous',
     start: 'Avec qui travaillez-vous ?',
     startHint: 'Saisissez un nom, ou filtrez par type et par pays.',
@@ -208,9 +207,6 @@ export default {
     confirmed: 'Commandes confirmées',
     lastOrder: 'Dernière commande',
     certificates: 'Certificats et analyses',
-    profile: 'Entreprise',
-    address: 'Adresse',
-    vatNumber: 'N° de TVA',
     otherSide: {
       buyer: 'C’est aussi votre client',
       supplier: 'C’est aussi votre fournisseur',
