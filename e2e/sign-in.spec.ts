@@ -86,6 +86,22 @@ test('a link survives sign-in, a reload and company setup', async ({ server, ope
   await expect(page).toHaveURL('/buyer/market');
 });
 
+test('a link opened on an expired session is followed after signing in again', async ({
+  server,
+  open,
+  allowConsoleErrors,
+}) => {
+  allowConsoleErrors(/status of 401/);
+  const buyer = await newBuyer(server);
+  const page = await open(buyer, '/buyer/more');
+  await expect(shown(page, 'Halles Martin')).toBeVisible();
+  await page.goto('about:blank');
+  await buyer.post('/auth/signout');
+  await page.goto('/team');
+  await signInOnScreen(page, server, buyer.email);
+  await expect(page).toHaveURL('/team');
+});
+
 test('company setup keeps what was typed through a server error', async ({ server, open, allowConsoleErrors }) => {
   allowConsoleErrors(/status of 500/);
   const newcomer = await signIn(server);

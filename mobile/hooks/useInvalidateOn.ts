@@ -1,13 +1,18 @@
 import type { ServerEventName } from '@fruit/domain/realtime';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { realtime } from '@/services/realtime';
 
 /** Refetches the queries under these keys whenever the server sends the event. */
 export function useInvalidateOn(event: ServerEventName, ...queryKeys: QueryKey[]): void {
   const client = useQueryClient();
-  const invalidate = useEffectEvent(() => {
-    for (const queryKey of queryKeys) void client.invalidateQueries({ queryKey });
+  const latestKeys = useRef(queryKeys);
+  useEffect(() => {
+    latestKeys.current = queryKeys;
   });
-  useEffect(() => realtime.on(event, () => invalidate()), [event]);
+  useEffect(
+    () =>
+      realtime.on(event, () => latestKeys.current.forEach((queryKey) => void client.invalidateQueries({ queryKey }))),
+    [client, event],
+  );
 }

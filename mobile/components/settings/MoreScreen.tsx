@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Segmented';
 import { useUnreadCount } from '@/hooks/activity/useUnread';
 import { useCompany, useMember } from '@/hooks/session';
+import { useSession } from '@/stores/session';
 import { HOME_OF, startOverAt } from '@/utils/routes';
 
 export function MoreScreen({ side }: { side: Side }) {
@@ -16,6 +17,7 @@ export function MoreScreen({ side }: { side: Side }) {
   const member = useMember();
   const company = useCompany();
   const countUnread = useUnreadCount();
+  const otherTeamsInviting = useSession((session) => session.invites.length);
   const sides = SIDES.map((value) => ({
     value,
     label: t(`common:sides.${value}`),
@@ -59,7 +61,7 @@ export function MoreScreen({ side }: { side: Side }) {
         />
       </Section>
       <Section title={t('more.company')}>
-        <MenuRow icon="groups" label={t('more.team')} onPress={open('/team')} />
+        <MenuRow icon="groups" label={t('more.team')} count={otherTeamsInviting} onPress={open('/team')} />
         <MenuRow icon="business" label={t('company:profile.title')} onPress={open('/company')} />
       </Section>
       <Section title={t('more.you')}>

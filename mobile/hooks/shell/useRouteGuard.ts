@@ -1,7 +1,8 @@
 import { router, useSegments, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { setPendingPath, useSession, type Session } from '@/stores/session';
 import { HOME_OF, startOverAt } from '@/utils/routes';
+import { useAccountQuery } from './useLiveSession';
 
 export type Stage = 'signedOut' | 'loading' | 'newcomer' | 'member';
 
@@ -19,6 +20,11 @@ export const useStage = () => useSession(stageOf);
 export const stageNeededBy = (routeName: string): Stage =>
   (routeName.startsWith('(auth)/') ? ENTRY_ROUTES[routeName.slice('(auth)/'.length)] : undefined) ?? 'member';
 
+function entryOf(stage: 'signedOut' | 'newcomer'): string {
+  if (stage === 'signedOut') return '/sign-in';
+  return useSession.getState().invites.length > 0 ? '/join' : '/setup';
+}
+
 function enter(justSetUp: boolean): void {
   const { side, pendingPath, partnerInvitations } = useSession.getState();
   const wanted = pendingPath ?? (justSetUp && partnerInvitations.length > 0 ? '/partners' : null);
@@ -33,19 +39,24 @@ export function useRouteGuard(): void {
   const stage = useStage();
   const routeName = useSegments().join('/');
   const href = useUnstableGlobalHref();
-  const wasMember = useRef(false);
+  const sessionHolds = useAccountQuery().isSuccess;
+  const openedAt = useRef(href);
+  /** False while a saved session, which may have expired, still shows the link that started the app. */
+  const wasInside = useRef(false);
+  const redirectedFor = useRef<Stage>(undefined);
 
-  const redirect = useEffectEvent(() => {
-    if (stage === 'member') return enter(routeName === '(auth)/setup');
-    // The screen that was open when a session ended is not a link to follow: another person may sign in next.
-    if (stageNeededBy(routeName) === 'member' && routeName !== '' && !wasMember.current) setPendingPath(href);
-    if (stage === 'signedOut') startOverAt('/sign-in');
-    else startOverAt(useSession.getState().invites.length > 0 ? '/join' : '/setup');
-  });
-
-  const misplaced = stage !== 'loading' && stageNeededBy(routeName) !== stage;
   useEffect(() => {
-    if (misplaced) redirect();
-    else if (stage !== 'loading') wasMember.current = stage === 'member';
-  }, [misplaced, stage]);
+    if (stage === 'loading') return;
+    if (stageNeededBy(routeName) === stage) {
+      redirectedFor.current = undefined;
+      wasInside.current = stage === 'member' && (sessionHolds || href !== openedAt.current);
+    } else if (redirectedFor.current !== stage) {
+      // One redirect passes through other routes on its way, and must not start again from each.
+      redirectedFor.current = stage;
+      // The screen that was open when a session ended is not a link to follow: another person may sign in next.
+      if (stageNeededBy(routeName) === 'member' && routeName !== '' && !wasInside.current) setPendingPath(href);
+      if (stage === 'member') enter(routeName === '(auth)/setup');
+      else startOverAt(entryOf(stage));
+    }
+  }, [stage, routeName, href, sessionHolds]);
 }
