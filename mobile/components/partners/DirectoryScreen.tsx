@@ -1,4 +1,5 @@
 import type { DirectoryEntry } from '@fruit/domain/partners/directory';
+import { standingOf } from '@fruit/domain/partners/link-status';
 import { useTranslation } from 'react-i18next';
 import { DataList } from '@/components/data/DataList';
 import { SearchSelect } from '@/components/form/SearchSelect';
@@ -71,15 +72,15 @@ function DirectoryCard({ entry }: { entry: DirectoryEntry }) {
   const side = useSide();
   const isOwn = useCompany().id === entry.id;
   if (isOwn) return <CompanyCard company={entry} showVat badge={<Badge label={t('directory.own')} />} />;
-  const isUnderWay = entry.links.some(
-    (link) => link.side === side && (link.status === 'active' || link.status === 'requested'),
-  );
+  const underWay =
+    entry.links.find((link) => standingOf(link, link.side) === 'incoming') ??
+    entry.links.find((link) => link.side === side && (link.status === 'active' || link.status === 'requested'));
   return (
     <CompanyCard
       company={entry}
       showVat
-      badge={<Icon name={isUnderWay ? 'chevron-right' : 'add-link'} size={24} />}
-      onPress={() => (isUnderWay ? openPartner : openRequest)(entry.id, side)}
+      badge={<Icon name={underWay ? 'chevron-right' : 'add-link'} size={24} />}
+      onPress={() => (underWay ? openPartner(entry.id, underWay.side) : openRequest(entry.id, side))}
     >
       {entry.links.length > 0 && (
         <Row wrap>

@@ -1,4 +1,4 @@
-import { SIDES } from '@fruit/domain/accounts/roles';
+import { SIDES, type Side } from '@fruit/domain/accounts/roles';
 import type { DirectoryEntry } from '@fruit/domain/partners/directory';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/data/EmptyState';
@@ -14,8 +14,11 @@ import { useDirectoryEntry } from '@/hooks/partners/useDirectory';
 import { useLinkRequest } from '@/hooks/partners/useLinkRequest';
 import { useSideParam } from '@/hooks/partners/useSideParam';
 import { useIsAdmin, useSide } from '@/hooks/session';
+import { goBack, HOME_OF, startOverAt } from '@/utils/routes';
 import { CompanyCard } from './CompanyCard';
 import { openPartner, WAYS } from './paths';
+
+const goHome = (side: Side) => startOverAt(HOME_OF[side]);
 
 /** Asks a company for a link, having found it in the directory or opened its company link. */
 export function RequestScreen({ by, value }: { by: 'id' | 'code'; value: string }) {
@@ -31,18 +34,21 @@ export function RequestScreen({ by, value }: { by: 'id' | 'code'; value: string 
           action={{ ...WAYS.find, label: t('ways.find') }}
         />
       ) : (
-        <QueryState query={query}>{(entry) => <RequestForm entry={entry} />}</QueryState>
+        <QueryState query={query}>
+          {(entry) => <RequestForm entry={entry} onSent={by === 'id' ? goBack : goHome} />}
+        </QueryState>
       )}
     </Screen>
   );
 }
 
-function RequestForm({ entry }: { entry: DirectoryEntry }) {
+function RequestForm({ entry, onSent }: { entry: DirectoryEntry; onSent: (side: Side) => void }) {
   const { t } = useTranslation('partners');
   const isAdmin = useIsAdmin();
   const { control, submit, submitting, message, side, setSide, standing, isOwn } = useLinkRequest(
     entry,
     useSideParam('as', useSide()),
+    onSent,
   );
   const company = <CompanyCard company={entry} showVat />;
 

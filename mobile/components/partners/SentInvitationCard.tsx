@@ -30,14 +30,14 @@ export function SentInvitationCard({ invitation }: { invitation: SentInvitation 
   return (
     <Card testID="sent-invitation">
       <Row align="flex-start">
-        <AppText variant="label" grow>
+        <AppText variant="label" grow style={{ minWidth: 0 }}>
           {email}
         </AppText>
         <Badge tone={TONES[status]} label={t(`invitation.status.${status}`)} />
       </Row>
       <Row gap="none">
         <AppText variant="small" color="secondary" grow>
-          {`${t(`partnerAs.${as}`)} · ${t('invitation.sentOn', { date: formatDate(sentAt, 'short') })}`}
+          {`${t(`partnerAs.${as}`)}\n${t('invitation.sentOn', { date: formatDate(sentAt, 'short') })}`}
         </AppText>
         {isAdmin && (
           <>

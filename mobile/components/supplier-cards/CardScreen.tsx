@@ -69,17 +69,15 @@ function CardForm({ card }: { card: SupplierCard }) {
                 onPress={() => contacts.remove(index)}
               />
             </Row>
-            <Row gap="md" align="flex-start">
-              <TextField
-                control={control}
-                name={`contacts.${index}.name`}
-                label={t('name')}
-                autoCapitalize="words"
-                required
-                grow
-              />
-              <TextField control={control} name={`contacts.${index}.role`} label={t('role')} grow />
-            </Row>
+
+            <TextField
+              control={control}
+              name={`contacts.${index}.name`}
+              label={t('name')}
+              autoCapitalize="words"
+              required
+            />
+            <TextField control={control} name={`contacts.${index}.role`} label={t('role')} />
             <TextField control={control} name={`contacts.${index}.phone`} label={t('phone')} kind="phone" />
             <TextField control={control} name={`contacts.${index}.email`} label={t('email')} kind="email" />
           </Card>

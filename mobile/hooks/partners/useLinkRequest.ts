@@ -8,10 +8,9 @@ import { useCompany } from '@/hooks/session';
 import { useApiForm } from '@/hooks/useApiForm';
 import { requestLink } from '@/services/partners';
 import { showToast } from '@/stores/toast';
-import { goBack } from '@/utils/routes';
 import { rememberLink } from './useLinks';
 
-export function useLinkRequest(entry: DirectoryEntry, firstSide: Side) {
+export function useLinkRequest(entry: DirectoryEntry, firstSide: Side, onSent: (side: Side) => void) {
   const { t } = useTranslation('partners');
   const ownId = useCompany().id;
   const [side, setSide] = useState(firstSide);
@@ -26,7 +25,7 @@ export function useLinkRequest(entry: DirectoryEntry, firstSide: Side) {
     onSuccess(changed) {
       rememberLink(changed);
       showToast(t(`link.done.${changed.status}`, { name: entry.name }));
-      goBack();
+      onSent(side);
     },
   });
   return { ...form, side, setSide, standing: link && standingOf(link, side), isOwn: entry.id === ownId };
