@@ -15,10 +15,15 @@ export interface RowDraft extends Partial<Record<GridColumn, string>> {
 }
 
 export function readDraft(draft: RowDraft, offer: OwnOffer): { changes: OfferChanges; issues: FieldIssues } {
-  const typed = withNumbers({ pricePerPackage: draft.pricePerPackage, availablePackages: draft.availablePackages }, GRID_COLUMNS, undefined);
+  const typed = withNumbers(
+    { pricePerPackage: draft.pricePerPackage, availablePackages: draft.availablePackages },
+    GRID_COLUMNS,
+    undefined,
+  );
   const { data = {}, issues } = checkInput(offerChanges, typed.input);
   const changes: OfferChanges = {};
-  if (data.pricePerPackage && data.pricePerPackage !== offer.pricePerPackage) changes.pricePerPackage = data.pricePerPackage;
+  // The same price typed again is sent too: it tells buyers that the price is today's.
+  if (data.pricePerPackage) changes.pricePerPackage = data.pricePerPackage;
   if (data.availablePackages !== undefined && data.availablePackages !== offer.availablePackages) {
     changes.availablePackages = data.availablePackages;
     changes.expectedAvailablePackages = draft.seenStock;

@@ -37,17 +37,33 @@ export const GridRow = memo(function GridRow({ offer, grid, focus }: GridRowProp
   const before = offer.pricePerPackage ?? 0;
   const price = field.price.safeParse(typedNumber(draft?.pricePerPackage ?? '')).data ?? before;
   const perKg = formatUnitPrice(pricePerKg(price, offer.netWeightKg ?? 1), offer.currency, 'kg');
-  const move = price === before ? '' : t('grid.was', { price: formatAmount(before), move: formatPercent(percentMove(before, price), { signed: true }) });
-  const note = standing === 'live' ? '' : standing === 'expired' && draft ? t('grid.willRenew') : t(`standing.${standing}`);
+  const move =
+    price === before
+      ? ''
+      : t('grid.was', {
+          price: formatAmount(before),
+          move: formatPercent(percentMove(before, price), { signed: true }),
+        });
+  const note =
+    standing === 'live' ? '' : standing === 'expired' && draft ? t('grid.willRenew') : t(`standing.${standing}`);
   const warns = isPriceJump(before, price);
 
   return (
     <Stack gap="xs" testID="grid-row" style={styles.row}>
       <Row>
         <Stack gap="none" grow>
-          <AppText variant="label" numberOfLines={1}>{titleOf(offer)}</AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>{detailsOf(offer)}</AppText>
-          <AppText variant="caption" color={warns ? 'warning' : 'secondary'} weight={warns ? 'bold' : 'regular'} numberOfLines={1} figures>
+          <AppText variant="label" numberOfLines={1}>
+            {titleOf(offer)}
+          </AppText>
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {detailsOf(offer)}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={warns ? 'warning' : 'secondary'}
+            weight={warns ? 'bold' : 'regular'}
+            figures
+          >
             {[perKg, move, note].filter(Boolean).join(' · ')}
           </AppText>
         </Stack>

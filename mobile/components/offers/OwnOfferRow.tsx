@@ -32,46 +32,96 @@ export function OwnOfferRow({ offer, now, selected, onPress, onMore }: OwnOfferR
   const { pricePerPackage: price, netWeightKg, currency, validUntil } = offer;
   const standing = standingOf(offer, now);
   const endsSoon = standing === 'live' && Date.parse(validUntil) - now < DAY_MS;
-  const validity = endsSoon ? t('endsIn', { when: formatRelative(validUntil, now) }) : t('until', { date: formatDate(validUntil, 'short') });
+  const validity = endsSoon
+    ? t('endsIn', { when: formatRelative(validUntil, now) })
+    : t('until', { date: formatDate(validUntil, 'short') });
 
   return (
     <View testID="own-offer" style={[styles.card, selected && styles.selected]}>
-      <Touchable role={selected === undefined ? 'button' : 'checkbox'} aria-checked={selected} onPress={onPress} style={[styles.body, !onMore && styles.bodyAlone]}>
+      <Touchable
+        role={selected === undefined ? 'button' : 'checkbox'}
+        aria-checked={selected}
+        onPress={onPress}
+        style={[styles.body, !onMore && styles.bodyAlone]}
+      >
         {selected === undefined ? (
           <ProductIcon productId={offer.productId} />
         ) : (
-          <Icon name={selected ? 'check-box' : 'check-box-outline-blank'} size={28} color={selected ? 'accent' : 'secondary'} />
+          <Icon
+            name={selected ? 'check-box' : 'check-box-outline-blank'}
+            size={28}
+            color={selected ? 'accent' : 'secondary'}
+          />
         )}
         <Stack gap="xs" grow>
           <Row align="flex-start">
             <Stack gap="none" grow>
-              <AppText variant="strong" numberOfLines={1}>{titleOf(offer)}</AppText>
-              <AppText variant="caption" color="secondary" numberOfLines={2}>{detailsOf(offer)}</AppText>
+              <AppText variant="strong" numberOfLines={1}>
+                {titleOf(offer)}
+              </AppText>
+              <AppText variant="caption" color="secondary" numberOfLines={2}>
+                {[detailsOf(offer), offer.sku].filter(Boolean).join(' · ')}
+              </AppText>
             </Stack>
             {price !== null && (
               <Stack gap="none" align="flex-end">
-                <AppText variant="strong" weight="bold" figures>{formatMoney(price, currency)}</AppText>
+                <AppText variant="strong" weight="bold" figures>
+                  {formatMoney(price, currency)}
+                </AppText>
                 {netWeightKg !== null && (
-                  <AppText variant="caption" color="secondary" figures>{formatUnitPrice(pricePerKg(price, netWeightKg), currency, 'kg')}</AppText>
+                  <AppText variant="caption" color="secondary" figures>
+                    {formatUnitPrice(pricePerKg(price, netWeightKg), currency, 'kg')}
+                  </AppText>
                 )}
               </Stack>
             )}
           </Row>
           <Row wrap>
             <StandingBadge standing={standing} />
-            <AppText variant="caption" figures>{t('common:packages', { count: offer.availablePackages })}</AppText>
-            {standing === 'live' && <AppText variant="caption" color={endsSoon ? 'warning' : 'secondary'}>{validity}</AppText>}
+            {offer.availablePackages > 0 && (
+              <AppText variant="caption" figures>
+                {t('common:packages', { count: offer.availablePackages })}
+              </AppText>
+            )}
+            {standing === 'live' && (
+              <AppText variant="caption" color={endsSoon ? 'warning' : 'secondary'}>
+                {validity}
+              </AppText>
+            )}
           </Row>
         </Stack>
       </Touchable>
-      {onMore && <IconButton icon="more-vert" color="secondary" label={t('actionsFor', { name: titleOf(offer) })} onPress={onMore} />}
+      {onMore && (
+        <IconButton
+          icon="more-vert"
+          color="secondary"
+          label={t('actionsFor', { name: titleOf(offer) })}
+          onPress={onMore}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.md, backgroundColor: colors.card },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm, paddingLeft: space.sm },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingLeft: space.sm,
+  },
   bodyAlone: { paddingRight: space.md },
 }));

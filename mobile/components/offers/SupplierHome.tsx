@@ -1,10 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { ThreadList } from '@/components/negotiations/ThreadList';
 import { IncomingOrders } from '@/components/orders/IncomingOrders';
+import { TenderList } from '@/components/tenders/TenderList';
+import { useAwaitingProposalCount } from '@/hooks/negotiations/useThreads';
 import { useOwnOffers } from '@/hooks/offers/useOwnOffers';
 import { useIncomingOrders } from '@/hooks/orders/useIncomingOrders';
 import { useCompany } from '@/hooks/session';
+import { useAwaitingTenderCount } from '@/hooks/tenders/useTenders';
 import { HomeTabs } from './HomeTabs';
 import { MyOffers } from './MyOffers';
 
@@ -14,7 +18,27 @@ export function SupplierHome() {
   const { list } = useLocalSearchParams<{ list?: string }>();
   const tabs = [
     { name: 'offers', label: t('home.offers'), count: useOwnOffers().data?.length, content: <MyOffers /> },
-    { name: 'orders', label: t('home.orders'), count: useIncomingOrders().count, needsAnswer: true, content: <IncomingOrders /> },
+    {
+      name: 'orders',
+      label: t('home.orders'),
+      count: useIncomingOrders().count,
+      needsAnswer: true,
+      content: <IncomingOrders />,
+    },
+    {
+      name: 'negotiations',
+      label: t('home.negotiations'),
+      count: useAwaitingProposalCount('supplier'),
+      needsAnswer: true,
+      content: <ThreadList side="supplier" />,
+    },
+    {
+      name: 'tenders',
+      label: t('home.tenders'),
+      count: useAwaitingTenderCount(),
+      needsAnswer: true,
+      content: <TenderList side="supplier" />,
+    },
   ] as const;
   const current = tabs.find(({ name }) => name === list) ?? tabs[0];
   return (
