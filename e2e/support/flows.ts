@@ -18,5 +18,3 @@ export async function setUpCompanyOnScreen(page: Page, name: string, type = 'Who
   await page.getByRole('dialog').getByText('Spain', { exact: true }).click();
   await press(page, 'Create company');
 }
-
-export const screensPreloaded = (page: Page) => page.waitForLoadState();

@@ -1,5 +1,5 @@
-import { MoreScreen } from '@/components/settings/MoreScreen';
+import { MoreMenu } from '@/components/settings/MoreMenu';
 
 export default function BuyerMore() {
-  return <MoreScreen side="buyer" />;
+  return <MoreMenu side="buyer" />;
 }

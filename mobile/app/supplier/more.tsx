@@ -1,5 +1,5 @@
-import { MoreScreen } from '@/components/settings/MoreScreen';
+import { MoreMenu } from '@/components/settings/MoreMenu';
 
 export default function SupplierMore() {
-  return <MoreScreen side="supplier" />;
+  return <MoreMenu side="supplier" />;
 }

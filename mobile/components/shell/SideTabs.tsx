@@ -62,7 +62,14 @@ export function SideTabs({ side }: { side: Side }) {
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
-        tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, marginHorizontal: -4 },
+        // A label may use its tab's padding, which "Fournisseurs" needs on a small phone.
+        tabBarLabelStyle: {
+          fontFamily: fonts.semibold,
+          fontSize: 11,
+          lineHeight: 14,
+          marginHorizontal: -5,
+          maxWidth: '120%',
+        },
         tabBarBadgeStyle: {
           backgroundColor: colors.danger,
           color: colors.onDanger,

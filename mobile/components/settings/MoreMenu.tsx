@@ -12,7 +12,7 @@ import { useCompany, useMember } from '@/hooks/session';
 import { useSession } from '@/stores/session';
 import { HOME_OF, startOverAt } from '@/utils/routes';
 
-export function MoreScreen({ side }: { side: Side }) {
+export function MoreMenu({ side }: { side: Side }) {
   const { t } = useTranslation(['settings', 'common', 'company']);
   const member = useMember();
   const company = useCompany();
