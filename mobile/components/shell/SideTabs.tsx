@@ -59,6 +59,7 @@ export function SideTabs({ side }: { side: Side }) {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={{
         ...headerOptions,
+        tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
