@@ -218,3 +218,41 @@ test('Offer detail holds the price against its past, the last purchase and the t
   await expect(shown(page, 'Paused')).toBeVisible();
   await expect(orderButton(page)).toBeDisabled();
 });
+
+test('an offer that joins far above does not shift the rows being read', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  for (const product of ['Banana', 'Carrot', 'Lemon', 'Orange', 'Peach', 'Tomato']) {
+    for (const pricePerPackage of [10, 11, 12])
+      await publishOffer(supplier, { product, variety: `${product} ${pricePerPackage}`, pricePerPackage });
+  }
+  const page = await open(buyer);
+  await expect(stat(page, 'offers')).toHaveText('18');
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 600);
+  await expect(rowOf(page, 'Peach 10')).toBeInViewport();
+  const scrolled = () =>
+    rowOf(page, 'Orange 10').evaluate((row) => {
+      let list = row;
+      while (list.scrollTop === 0) list = list.parentElement;
+      return list.scrollTop;
+    });
+  await expect.poll(scrolled).toBe(600);
+  const top = await topOf(rowOf(page, 'Orange 10'));
+
+  await publishOffer(supplier, { product: 'Apple' });
+  await expect.poll(scrolled).toBeGreaterThan(600);
+  await expect.poll(() => topOf(rowOf(page, 'Orange 10'))).toBe(top);
+});
+
+test('folding a long group from its end returns to its header', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  for (let price = 10; price < 35; price++) await publishOffer(supplier, { product: 'Apple', pricePerPackage: price });
+  for (const product of ['Banana', 'Carrot', 'Lemon', 'Orange', 'Peach', 'Tomato', 'Pear', 'Plum', 'Leek', 'Lime'])
+    await publishOffer(supplier, { product, pricePerPackage: 50 });
+  const page = await open(buyer);
+  await press(page, 'Show 22 more');
+  await page.mouse.wheel(0, 1500);
+  await press(page, 'Show fewer');
+  await expect(page.getByRole('button', { name: 'Show 22 more' })).toBeInViewport();
+  await expect(rowOf(page, '€1.00/kg')).toBeInViewport();
+});

@@ -51,10 +51,15 @@ export default function ChartCanvas(props: ChartSpec & { width: number; height: 
     <LineChart
       {...shared}
       area
-      showDots={points.length <= 12}
+      showDots={!stepped}
       curve={stepped ? 'step' : 'linear'}
       yDomain={paddedRange([...points, ...levels].map(({ y }) => y))}
-      referenceLines={levels.map((level) => ({ ...level, color: colors.textSecondary, strokeDasharray: [4, 4] }))}
+      referenceLines={levels.map((level) => ({
+        ...level,
+        labelPosition: 'start',
+        color: colors.textSecondary,
+        strokeDasharray: [4, 4],
+      }))}
     />
   );
 }

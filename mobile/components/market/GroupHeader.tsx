@@ -10,12 +10,14 @@ import { useProductName } from '@/hooks/catalog/useProductName';
 import { useFavourites } from '@/hooks/market/useFavourites';
 import { useGroupSummary } from '@/hooks/market/useGroupSummary';
 import { useProductOffers } from '@/hooks/market/useProductOffers';
+import { useRowTexts } from '@/hooks/market/useRowTexts';
 import type { OfferSieve } from '@/stores/market/matching';
 import { makeStyles } from '@/styles/theme';
 import { openCompare } from './links';
 
 export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { productId: string; sieve: OfferSieve }) {
   const { t } = useTranslation('market');
+  const texts = useRowTexts();
   const styles = useStyles();
   const product = useProductName()(productId);
   const { counts, range } = useGroupSummary(useProductOffers(productId, sieve));
@@ -24,7 +26,7 @@ export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { pro
   return (
     <View testID="product-group" style={styles.header}>
       <Touchable
-        aria-label={t('group.compareProduct', { product })}
+        aria-label={texts.compareProduct(product)}
         accessibilityHint={`${counts}, ${range}`}
         onPress={() => openCompare(productId)}
         style={styles.link}
@@ -36,7 +38,7 @@ export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { pro
               {product}
             </AppText>
             <AppText variant="caption" weight="semibold" color="accent">
-              {t('group.compare')}
+              {texts.compare}
             </AppText>
             <Icon name="chevron-right" size={16} />
           </View>
@@ -53,7 +55,7 @@ export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { pro
       <IconButton
         icon={pinned ? 'star' : 'star-border'}
         color={pinned ? 'accent' : 'secondary'}
-        label={t(pinned ? 'group.unpin' : 'group.pin', { product })}
+        label={pinned ? t('group.unpin', { product }) : texts.pin(product)}
         onPress={() => toggle(productId)}
       />
     </View>

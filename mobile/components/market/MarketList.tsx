@@ -1,6 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { DataList } from '@/components/data/DataList';
+import { Loading } from '@/components/data/Loading';
+import { WaitingPartners } from '@/components/partners/WaitingPartners';
 import { useMarketLines } from '@/hooks/market/useMarketLines';
 import { useMarketStatus } from '@/hooks/market/useMarketStatus';
 import { useScrollAnchor } from '@/hooks/market/useScrollAnchor';
@@ -15,6 +17,9 @@ import { StatCards } from './StatCards';
 
 const keyOf = (line: MarketLine) => line.key;
 const typeOf = (line: MarketLine) => line.type;
+
+// FlashList would draw the first screen two rows at a time, and lay out the page after each pair.
+const FIRST_SCREENFUL = { initialDrawBatchSize: 10 };
 
 // Made once: they read their own state, and need not be drawn again with the list.
 const cards = <StatCards />;
@@ -37,12 +42,14 @@ export function MarketList() {
     [toggleFold],
   );
 
+  const scrollProps = useScrollAnchor(handWatchers);
   const renderLine = (line: MarketLine) => {
     if (line.type === 'offer') return <OfferRow listed={line.offer} wide={wide} />;
     if (line.type === 'group') return <GroupHeader productId={line.productId} sieve={sieve} />;
     return <FoldRow productId={line.productId} hidden={line.hidden} onToggle={toggle} />;
   };
 
+  if (status.isLoading) return <Loading />;
   return (
     <DataList
       flush
@@ -57,10 +64,17 @@ export function MarketList() {
       header={
         <>
           {cards}
-          {!marketIsEmpty && finder}
+          {/* Over a full market, the Suppliers tab's badge says that someone waits, and the offers keep the room. */}
+          {marketIsEmpty ? <WaitingPartners /> : finder}
         </>
       }
-      listProps={{ ref: list, getItemType: typeOf, stickyHeaderIndices: headers, ...useScrollAnchor(handWatchers) }}
+      listProps={{
+        ref: list,
+        getItemType: typeOf,
+        stickyHeaderIndices: headers,
+        overrideProps: FIRST_SCREENFUL,
+        ...scrollProps,
+      }}
     />
   );
 }

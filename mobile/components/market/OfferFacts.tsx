@@ -1,8 +1,8 @@
 import type { Offer } from '@fruit/domain/offers/schema';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useNow } from '@/hooks/kit/useNow';
+import type { RowTexts } from '@/hooks/market/useRowTexts';
 import { useCountries } from '@/hooks/useCountries';
 import { makeStyles } from '@/styles/theme';
 import { formatRelative } from '@/utils/dates';
@@ -11,6 +11,7 @@ import { OfferPrice, PriceMove } from './OfferPrice';
 
 interface OfferFactsProps {
   offer: Offer;
+  texts: RowTexts;
   foreign: boolean;
   /** It has left the market, and keeps its row until the list may move. */
   gone: boolean;
@@ -20,20 +21,20 @@ export const dotted = (...parts: (string | null | false | undefined)[]): string 
 
 const STALE_PRICE_MS = 48 * 3_600_000;
 
-function useFactTexts({ offer, gone }: OfferFactsProps) {
-  const { t } = useTranslation('market');
+function useFactTexts({ offer, texts, gone }: OfferFactsProps) {
   const now = useNow();
   // Many suppliers already write the weight into the packaging: "Box 4 kg".
   const namesWeight = /\d\s*kg/i.test(offer.packaging);
   return {
-    grade: dotted(offer.caliber, offer.qualityClass && t('row.qualityClass', { name: offer.qualityClass })),
+    grade: dotted(offer.caliber, offer.qualityClass && texts.qualityClass(offer.qualityClass)),
     pack: namesWeight ? offer.packaging : `${offer.packaging} ${formatWeight(offer.netWeightKg)}`.trim(),
-    stock: gone ? t('row.gone') : t('row.left', { number: offer.availablePackages }),
+    stock: gone ? texts.gone : texts.left(offer.availablePackages),
     organic: offer.organic && (
       <AppText variant="caption" weight="semibold" color="success">
-        {t('fields.organic')}
+        {texts.organic}
       </AppText>
     ),
+    move: offer.previousPricePerPackage !== null && <PriceMove offer={offer} />,
     age: (
       <AppText variant="caption" color={now - Date.parse(offer.pricedAt) > STALE_PRICE_MS ? 'warning' : 'secondary'}>
         {formatRelative(offer.pricedAt)}
@@ -44,9 +45,9 @@ function useFactTexts({ offer, gone }: OfferFactsProps) {
 
 /** Three short lines, for a phone. What may be long comes last in its line, where it is cut first. */
 export function OfferLines(props: OfferFactsProps) {
-  const { offer, foreign, gone } = props;
+  const { offer, texts, foreign, gone } = props;
   const styles = useStyles();
-  const { grade, pack, stock, organic, age } = useFactTexts(props);
+  const { grade, pack, stock, organic, move, age } = useFactTexts(props);
   return (
     <>
       <View style={styles.line}>
@@ -56,14 +57,14 @@ export function OfferLines(props: OfferFactsProps) {
         <AppText variant="caption" color="secondary" style={styles.spacer}>
           {offer.incoterm}
         </AppText>
-        <OfferPrice offer={offer} foreign={foreign} />
+        <OfferPrice offer={offer} foreign={foreign} texts={texts} />
       </View>
       <View style={styles.line}>
         {organic}
         <AppText variant="caption" numberOfLines={1} grow>
           {dotted(offer.origin, grade, offer.variety)}
         </AppText>
-        <PriceMove offer={offer} />
+        {move}
       </View>
       <View style={styles.line}>
         <AppText variant="caption" color={gone ? 'danger' : 'secondary'} numberOfLines={1} grow>
@@ -77,11 +78,10 @@ export function OfferLines(props: OfferFactsProps) {
 
 /** The same facts in aligned columns, where there is room. */
 export function OfferColumns(props: OfferFactsProps) {
-  const { offer, foreign, gone } = props;
-  const { t } = useTranslation();
+  const { offer, texts, foreign, gone } = props;
   const styles = useStyles();
   const { countryName } = useCountries();
-  const { grade, pack, stock, organic, age } = useFactTexts(props);
+  const { grade, pack, stock, organic, move, age } = useFactTexts(props);
   const cell = (top: string, bottom: string | null) => (
     <>
       <AppText variant="small" numberOfLines={1}>
@@ -106,14 +106,16 @@ export function OfferColumns(props: OfferFactsProps) {
         </View>
       </View>
       <View style={styles.broad}>{cell(dotted(offer.variety, countryName(offer.origin)), grade)}</View>
-      <View style={styles.narrow}>{cell(pack, `${formatNumber(offer.packagesPerPallet)}/${t('units.pallet')}`)}</View>
+      <View style={styles.narrow}>
+        {cell(pack, `${formatNumber(offer.packagesPerPallet)}/${texts.unit('pallet')}`)}
+      </View>
       <AppText variant="small" color={gone ? 'danger' : 'default'} align="right" figures style={styles.stock}>
         {stock}
       </AppText>
       <View style={styles.price}>
-        <OfferPrice offer={offer} foreign={foreign} />
+        <OfferPrice offer={offer} foreign={foreign} texts={texts} />
         <View style={styles.line}>
-          <PriceMove offer={offer} />
+          {move}
           {age}
         </View>
       </View>

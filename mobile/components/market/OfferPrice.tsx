@@ -3,6 +3,7 @@ import { priceIn } from '@fruit/domain/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import type { RowTexts } from '@/hooks/market/useRowTexts';
 import { useUnit } from '@/hooks/session';
 import { percentOver } from '@/stores/market/figures';
 import { formatAmount, formatMoney, formatPercent } from '@/utils/numbers';
@@ -10,8 +11,7 @@ import { formatAmount, formatMoney, formatPercent } from '@/utils/numbers';
 const styles = StyleSheet.create({ price: { lineHeight: 22 } });
 
 /** The price in the chosen unit. In another currency than the company's it is amber and names that currency. */
-export function OfferPrice({ offer, foreign }: { offer: Offer; foreign: boolean }) {
-  const { t } = useTranslation();
+export function OfferPrice({ offer, foreign, texts }: { offer: Offer; foreign: boolean; texts: RowTexts }) {
   const unit = useUnit();
   const price = priceIn(unit, offer);
   return (
@@ -24,7 +24,7 @@ export function OfferPrice({ offer, foreign }: { offer: Offer; foreign: boolean 
     >
       {foreign ? `${formatAmount(price)}\u00a0${offer.currency}` : formatMoney(price, offer.currency)}
       <AppText variant="caption" color={foreign ? 'warning' : 'secondary'}>
-        /{t(`units.${unit}`)}
+        {`/${texts.unit(unit)}`}
       </AppText>
     </AppText>
   );

@@ -1,12 +1,12 @@
 import type { Offer } from '@fruit/domain/offers/schema';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCanOrder } from '@/hooks/market/useCanOrder';
 import { useJustChanged, useLiveOffer } from '@/hooks/market/useLiveOffer';
+import { useRowTexts } from '@/hooks/market/useRowTexts';
 import { useCompany } from '@/hooks/session';
 import { makeStyles } from '@/styles/theme';
 import { openOffer, openOrderSheet } from './links';
@@ -22,15 +22,15 @@ interface OfferRowProps {
 }
 
 export const OfferRow = memo(function OfferRow({ listed, wide, best, children }: OfferRowProps) {
-  const { t } = useTranslation('market');
+  const texts = useRowTexts();
   const styles = useStyles();
   const live = useLiveOffer(listed.id);
   const changed = useJustChanged(listed.id);
   const canOrder = useCanOrder();
   const offer = live ?? listed;
-  const facts = { offer, gone: !live, foreign: offer.currency !== useCompany().currency };
+  const facts = { offer, texts, gone: !live, foreign: offer.currency !== useCompany().currency };
   const order = { disabled: !canOrder || !live, onPress: () => openOrderSheet(offer.id) };
-  const orderLabel = t('orderFrom', { supplier: offer.supplierName });
+  const orderLabel = texts.orderFrom(offer.supplierName);
   return (
     <View testID="offer-row" style={[styles.row, best && styles.best, changed && styles.changed]}>
       <Touchable onPress={() => openOffer(offer.id)} style={styles.facts}>
@@ -41,7 +41,7 @@ export const OfferRow = memo(function OfferRow({ listed, wide, best, children }:
         <Button
           compact
           variant="outline"
-          label={t('order')}
+          label={texts.order}
           accessibilityLabel={orderLabel}
           style={styles.wideOrder}
           {...order}

@@ -16,6 +16,7 @@ import { useGroupSummary } from '@/hooks/market/useGroupSummary';
 import { useOffer } from '@/hooks/market/useOffer';
 import { useProductOffers } from '@/hooks/market/useProductOffers';
 import { useLinkWith } from '@/hooks/partners/useLinks';
+import { useIsWide } from '@/styles/theme';
 import { openCompare, openOrderSheet } from './links';
 import { MarketBanners } from './MarketBanners';
 import { OfferGoods } from './OfferGoods';
@@ -26,7 +27,7 @@ function OfferButtons({ offerId, available }: { offerId: string; available: bool
   const { t } = useTranslation('market');
   const disabled = !useCanOrder() || !available;
   return (
-    <Row gap="md">
+    <Row gap="md" style={{ width: '100%', maxWidth: 600, alignSelf: 'center' }}>
       <Button
         flex={2}
         variant="outline"
@@ -83,6 +84,8 @@ export function OfferScreen({ id }: { id: string }) {
   const { t } = useTranslation('market');
   const query = useOffer(id);
   const { available } = query;
+  const wide = useIsWide();
+  const Columns = wide ? Row : Stack;
   if (query.isOwn) return <Redirect href={`/offers/edit/${id}`} />;
   if (query.withdrawn) {
     return (
@@ -99,19 +102,24 @@ export function OfferScreen({ id }: { id: string }) {
   return (
     <Screen
       title={t('detail.title')}
+      width="wide"
       banner={<MarketBanners />}
       footer={query.data && <OfferButtons offerId={id} available={available} />}
     >
       <QueryState query={query}>
         {(offer) => (
-          <>
-            <OfferHeadline offer={offer} available={available} />
-            <OfferGoods offer={offer} />
-            <PriceCheck offer={offer} />
-            <OfferTerms supplierId={offer.supplierCompanyId} />
-            <AttachedCertificates supplierId={offer.supplierCompanyId} certificateIds={offer.certificateIds} />
-            <OfferLinks offer={offer} />
-          </>
+          <Columns align={wide ? 'flex-start' : 'stretch'} gap={wide ? 'xxl' : 'lg'}>
+            <Stack gap="lg" grow={wide}>
+              <OfferHeadline offer={offer} available={available} />
+              <OfferGoods offer={offer} />
+            </Stack>
+            <Stack gap="lg" grow={wide}>
+              <PriceCheck offer={offer} />
+              <OfferTerms supplierId={offer.supplierCompanyId} />
+              <AttachedCertificates supplierId={offer.supplierCompanyId} certificateIds={offer.certificateIds} />
+              <OfferLinks offer={offer} />
+            </Stack>
+          </Columns>
         )}
       </QueryState>
     </Screen>

@@ -18,11 +18,12 @@ interface StatCardProps {
   name: string;
   label: string;
   value: string;
-  share?: number;
+  /** Of the row's width. */
+  share: number;
   onPress?: () => void;
 }
 
-function StatCard({ name, label, value, share = 1, onPress }: StatCardProps) {
+function StatCard({ name, label, value, share, onPress }: StatCardProps) {
   const styles = useStyles();
   const frame = { testID: `stat-${name}`, style: [styles.card, { flex: share }] };
   const content = (
@@ -67,21 +68,23 @@ export function StatCards() {
   const lowest = topProduct === null ? 0 : topProduct?.lowestPricePerKg;
   return (
     <View style={styles.cards}>
-      <StatCard name="offers" label={t('stats.liveOffers')} value={count(liveOffers)} share={1.1} />
+      <StatCard name="offers" label={t('stats.liveOffers')} value={count(liveOffers)} share={23} />
       <StatCard
         name="suppliers"
+        share={27}
         label={t(wide ? 'stats.suppliersWide' : 'stats.suppliers')}
         value={count(suppliersToday)}
       />
       <StatCard
         name="lowest"
-        share={1.5}
+        share={29}
         label={topProduct ? t('stats.lowestOf', { product: productName(topProduct.productId) }) : t('stats.lowest')}
         value={lowest ? formatMoney(lowest, currency) : count(lowest ?? undefined)}
         onPress={topProduct ? () => openCompare(topProduct.productId) : undefined}
       />
       <StatCard
         name="tenders"
+        share={21}
         label={t(wide ? 'stats.tendersWide' : 'stats.tenders')}
         value={count(openTenders)}
         onPress={() => router.push('/tenders')}
@@ -91,9 +94,9 @@ export function StatCards() {
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  cards: { flexDirection: 'row', gap: 6 },
+  cards: { flexDirection: 'row', gap: space.xs },
   card: {
-    paddingLeft: space.sm,
+    paddingLeft: 6,
     paddingRight: 2,
     paddingVertical: 6,
     borderRadius: radius.md,

@@ -11,14 +11,17 @@ const ANCHOR_FROM = 160;
  */
 export function useScrollAnchor(handWatchers: ReturnType<typeof useSteadyMarket>['handWatchers']) {
   const [anchored, setAnchored] = useState(false);
+  const [atTop, setAtTop] = useState(true);
   return {
     ...handWatchers,
     // Every row that is drawn ahead is drawn again at each key of a search.
-    drawDistance: anchored ? 400 : 0,
+    drawDistance: atTop ? 0 : 400,
     maintainVisibleContentPosition: { disabled: !anchored },
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
       handWatchers.onScroll();
-      setAnchored(event.nativeEvent.contentOffset.y > ANCHOR_FROM);
+      const { y } = event.nativeEvent.contentOffset;
+      setAnchored(y > ANCHOR_FROM);
+      setAtTop(y <= 0);
     },
   };
 }

@@ -1,7 +1,7 @@
 export default {
   title: 'Mercado',
   priceUnit: 'Unidad de precio',
-  search: 'Producto, variedad, proveedor',
+  search: 'Producto o proveedor',
   order: 'Pedir',
   orderFrom: 'Pedir a {{supplier}}',
   negotiate: 'Negociar',
@@ -13,7 +13,7 @@ export default {
   partial: 'Copia parcial: las {{held, number}} ofertas más baratas de {{total, number}}, de todos los productos.',
   stats: {
     liveOffers: 'Ofertas activas',
-    suppliers: 'Proveed. hoy',
+    suppliers: 'Proveedores hoy',
     suppliersWide: 'Proveedores con ofertas hoy',
     lowest: 'Mejor precio por kg',
     lowestOf: 'Mín. por kg: {{product}}',

@@ -14,7 +14,7 @@ export default {
     'Copie partielle : les {{held, number}} offres les moins chères sur {{total, number}}, tous produits confondus.',
   stats: {
     liveOffers: 'Offres en cours',
-    suppliers: 'Fourn. du jour',
+    suppliers: 'Fournisseurs du jour',
     suppliersWide: 'Fournisseurs avec des offres aujourd’hui',
     lowest: 'Meilleur prix au kg',
     lowestOf: 'Min. au kg : {{product}}',

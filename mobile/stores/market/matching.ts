@@ -2,6 +2,7 @@ import { nameWords, spellingsOf, stemmedWords } from '@fruit/domain/catalog/name
 import type { Product } from '@fruit/domain/catalog/schema';
 import type { Offer } from '@fruit/domain/offers/schema';
 import { fold } from '@fruit/domain/text';
+import { remembering } from '@/utils/remembering';
 
 export const NO_FILTERS = {
   productId: '',
@@ -16,21 +17,15 @@ export type MarketFilters = typeof NO_FILTERS;
 
 export const countFilters = (filters: MarketFilters): number => Object.values(filters).filter(Boolean).length;
 
-/** Thousands of offers share a few hundred texts, so each is worked on once. */
-function remembering(compute: (text: string) => string) {
-  const results = new Map<string, string>();
-  return (text: string): string => {
-    let result = results.get(text);
-    if (result === undefined) results.set(text, (result = compute(text)));
-    return result;
-  };
-}
+// Thousands of offers share a few hundred texts, so each text is worked on once.
 
 /** "70 / 75" and "70/75" are one caliber, and so are "mm" and "MM". */
-export const caliberKey = remembering((caliber) => fold(caliber).replaceAll(' ', ''));
+export const caliberKey = remembering((caliber: string) => fold(caliber).replaceAll(' ', ''));
 
 /** Each word follows a space, and each stem stands between bars. */
-const searchable = remembering((text) => ` ${nameWords(text).join(' ')}|${stemmedWords(text).join('|')}|`);
+const searchable = remembering((text: string) => ` ${nameWords(text).join(' ')}|${stemmedWords(text).join('|')}|`);
+
+const namesOf = remembering((product: Product) => spellingsOf(product).join(' '));
 
 /** Keeps those of one product's offers that match. Returns the same array when all do. */
 export type OfferSieve = (productId: string, offers: readonly Offer[]) => readonly Offer[];
@@ -46,7 +41,7 @@ export function createSieve(
   const stems = stemmedWords(search);
   const wordTests = nameWords(search).map((word, position) => {
     const [start, whole] = [` ${word}`, `|${stems[position]}|`];
-    return (text: string) => searchable(text).includes(start) || searchable(text).includes(whole);
+    return remembering((text: string) => searchable(text).includes(start) || searchable(text).includes(whole));
   });
   const narrows = Boolean(origin || supplierId || caliber || qualityClass || organic);
   const passes = (offer: Offer) =>
@@ -59,7 +54,7 @@ export function createSieve(
   return (id, offers) => {
     const product = products.get(id);
     if ((productId && id !== productId) || (category && product?.category !== category)) return [];
-    const names = product && wordTests.length > 0 ? spellingsOf(product).join(' ') : '';
+    const names = product && wordTests.length > 0 ? namesOf(product) : '';
     const unmet = wordTests.filter((isIn) => !isIn(names));
     if (unmet.length === 0 && !narrows) return offers;
     return offers.filter(
