@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ThreadList } from '@/components/negotiations/ThreadList';
 import { IncomingOrders } from '@/components/orders/IncomingOrders';
+import { WaitingPartners } from '@/components/partners/WaitingPartners';
 import { TenderList } from '@/components/tenders/TenderList';
 import { useAwaitingProposalCount } from '@/hooks/negotiations/useThreads';
 import { useOwnOffers } from '@/hooks/offers/useOwnOffers';
@@ -42,7 +43,7 @@ export function SupplierHome() {
   ] as const;
   const current = tabs.find(({ name }) => name === list) ?? tabs[0];
   return (
-    <Screen title={useCompany().name} scroll={false}>
+    <Screen title={useCompany().name} scroll={false} banner={<WaitingPartners />}>
       <HomeTabs tabs={tabs} current={current.name} onChange={(name) => router.setParams({ list: name })} />
       {current.content}
     </Screen>

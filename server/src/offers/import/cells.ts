@@ -66,6 +66,7 @@ const CURRENCY_SIGNS = new Map([
   ['euros', 'EUR'],
   ['£', 'GBP'],
 ]);
+const SCIENTIFIC = /^\d([.,]\d+)?E[+-]\d\d$/i;
 const FORMULA_ERROR = /^#(N\/A|N\/D|[¡¿]?[A-Z/0]{3,7}[!?]|#+)$/;
 /** Looking for a near match costs a pass over the catalogue, which a file full of nonsense does not deserve. */
 const MAX_SUGGESTIONS = 100;
@@ -103,7 +104,7 @@ function productReader({ products, language }: ReadingContext): CellReader {
 const readText: CellReader = (cell) => cellText(cell);
 
 const readSku: CellReader = (cell) =>
-  /^\d([.,]\d+)?E\+\d+$/i.test(cellText(cell)) ? { code: 'import_rounded_sku' } : cellText(cell);
+  SCIENTIFIC.test(cellText(cell)) ? { code: 'import_rounded_sku' } : cellText(cell);
 
 const readClass: CellReader = (cell) => {
   const words = nameWords(cellText(cell)).join('');
@@ -121,6 +122,7 @@ export function cellReader(context: ReadingContext, habits: FileHabits) {
     (column: ImportColumn): CellReader =>
     (cell) => {
       if (typeof cell === 'number') return cell;
+      if (SCIENTIFIC.test(cellText(cell))) return Number(cellText(cell).replace(',', '.'));
       const reading = parseDecimal(bareNumber(column, cellText(cell)), habits.decimalMark);
       return 'value' in reading ? reading.value : { code: reading.problem };
     };

@@ -19,13 +19,15 @@ export interface ListedRow {
   fields: OfferFields;
   currencyMark?: string;
   errors: ImportError[];
-  /** One text and nothing else: a section's title or a footnote, unless it is a known SKU. */
-  isLoneText: boolean;
+  /** Looks like a section's title, a footnote or a total, which it is unless its SKU is known. */
+  isRemark: boolean;
 }
 
 type KnownHeading = Heading & { column: ImportColumn };
 
 const NUMBER_COLUMNS: ImportColumn[] = ['netWeightKg', 'packagesPerPallet', 'pricePerPackage', 'availablePackages'];
+
+const TOTAL = /^(sub-?|sous-|grand )?total( general| général)?\s*:?$/i;
 
 const knownHeadings = ({ headings }: Header) => headings.filter((heading): heading is KnownHeading => !!heading.column);
 
@@ -98,6 +100,8 @@ export function listRows(table: PriceTable, context: ReadingContext): ListedRow[
       const issue = issues[fieldOf(column)];
       if (issue) errors.push(rowError(number, column, issue, cellText(cells[index] ?? '')));
     }
+    const filled = cells.filter(isFilled);
+    const isLoneText = filled.length === 1 && values.pricePerPackage === undefined;
     // Shifted cells would be read under the wrong headings, so their other errors mean nothing.
     const isShifted = cells.slice(table.header.width).some(isFilled);
     return {
@@ -106,7 +110,7 @@ export function listRows(table: PriceTable, context: ReadingContext): ListedRow[
       fields: data ?? {},
       currencyMark,
       errors: isShifted ? [rowError(number, null, { code: 'import_extra_cells' })] : errors,
-      isLoneText: cells.filter(isFilled).length === 1 && values.pricePerPackage === undefined,
+      isRemark: isLoneText || (TOTAL.test(cellText(filled[0] ?? '')) && values.productId === undefined),
     };
   }
 

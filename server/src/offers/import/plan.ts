@@ -118,7 +118,7 @@ export function planImport(rows: ListedRow[], context: PlanContext): ImportPlan 
   const groups = new Map<OwnOffer | string | number, ListedRow[]>();
   for (const listed of rows) {
     const offer = listed.sku === undefined ? undefined : findOffer(listed.sku);
-    if (listed.isLoneText && !offer) {
+    if (listed.isRemark && !offer) {
       plan.ignoredRows.push(listed.row);
       continue;
     }

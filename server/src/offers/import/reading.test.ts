@@ -33,6 +33,8 @@ describe('a file as people save it reads like the clean one', () => {
     ['a byte-order mark and CRLF', () => `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
     ['Windows-1252', () => Buffer.from(SEMICOLONS.replace('œ', '\x9c').replace('’', '\x92'), 'latin1')],
     ['UTF-16 with tabs', () => Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
+    ['a row of totals', () => `${CLEAN}Total,,,,,,14.5,180,20.65,1250`],
+    ['scientific notation', () => CLEAN.replace('1200', '1.20E+03')],
     ['a sep= line', () => `sep=;\n${SEMICOLONS}`],
     ['decomposed accents', () => CLEAN.normalize('NFD')],
     ['padded cells', () => SEMICOLONS.replaceAll(';', '  ; ')],
@@ -183,6 +185,10 @@ describe('a file that cannot be read', () => {
   ])('%s', async (_, make, status, code) => {
     expect(await sendList(supplier, await make())).toMatchObject({ status, body: { code } });
   });
+});
+
+it('names the row of an unclosed quote', async () => {
+  expect((await sendList(supplier, 'sku,price\n\nA,1\n\nB,"2\nC,3\n')).body.params).toEqual({ row: 5 });
 });
 
 it('imports 10,000 rows, and takes their export back', { timeout: 120_000 }, async () => {

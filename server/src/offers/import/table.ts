@@ -19,8 +19,7 @@ export interface Sheet {
 }
 
 export const tooLarge = () => new Refusal(413, { code: 'import_file_too_large' });
-export const tooManyRows = () =>
-  new Refusal(413, { code: 'import_too_many_rows', params: { max: MAX_IMPORT_ROWS } });
+export const tooManyRows = () => new Refusal(413, { code: 'import_too_many_rows', params: { max: MAX_IMPORT_ROWS } });
 export const wrongFileType = () => new Refusal(415, { code: 'import_wrong_file_type' });
 
 export const MAX_COLUMNS = 256;
@@ -30,7 +29,7 @@ export const isFilled = (cell: Cell): boolean => cell !== '';
 /** Drops padding, and the invisible characters that come along with text pasted from a web page. */
 export const tidy = (text: string): string =>
   text
-    .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
+    .replace(/[\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .normalize('NFC')
     .trim();
 
