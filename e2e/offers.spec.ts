@@ -155,7 +155,10 @@ test('quick edit takes a column of prices from the keyboard, far past the screen
 
   await field(page, 'Price of Orange Lot 100 3').click();
   expect(await page.getByTestId('grid-row').count()).toBeLessThan(lots.length);
-  await page.keyboard.type(lots.map((_, index) => `13,${10 + index}\n`).join(''));
+  for (const index of lots.keys()) {
+    await page.keyboard.type(`13,${10 + index}`);
+    for (const key of index % 2 === 0 ? ['Enter'] : ['Tab', 'Tab']) await page.keyboard.press(key);
+  }
   await press(page, 'Save 60 offers');
   await expect(shown(page, '60 offers saved')).toBeVisible();
   const { items } = await supplier.get('/offers/mine');

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { Input } from '@/components/ui/Input';
 import type { GridFocus } from '@/hooks/offers/useGridFocus';
 import { makeStyles, useTheme } from '@/styles/theme';
@@ -26,7 +26,18 @@ export function GridCell({ offerId, column, label, current, typed, invalid, focu
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  const register = useCallback((input: TextInput | null) => (input ? focus.register(offerId, column, input) : undefined), [focus, offerId, column]);
+  const register = useCallback(
+    (input: TextInput | null) => (input ? focus.register(offerId, column, input) : undefined),
+    [focus, offerId, column],
+  );
+
+  // A browser tabs in the page's order, which recycled rows do not keep.
+  function tabToNextRow(event: TextInputKeyPressEvent) {
+    const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
+    if (key !== 'Tab' || shiftKey || column !== 'availablePackages') return;
+    if (focus.moveDown(offerId, column, 'pricePerPackage')) event.preventDefault();
+  }
+
   return (
     <Input
       compact
@@ -42,7 +53,8 @@ export function GridCell({ offerId, column, label, current, typed, invalid, focu
       // The web knows only this name for `submitBehavior="submit"`.
       blurOnSubmit={false}
       onChangeText={onType}
-      onSubmitEditing={() => focus.moveDown(offerId, column)}
+      onKeyPress={tabToNextRow}
+      onSubmitEditing={() => focus.moveDown(offerId, column) || Keyboard.dismiss()}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       boxStyle={[styles.box, { width: GRID_WIDTHS[column] }, typed !== '' && styles.changedBox]}

@@ -1,7 +1,7 @@
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import type { GridColumn } from '@/utils/quick-edit';
 
 /** Moves the focus down a column of a virtualized grid, in which the next row may not be drawn yet. */
@@ -21,12 +21,13 @@ export function useGridFocus() {
         }
         return () => void (inputs.current.get(cell) === input && inputs.current.delete(cell));
       },
-      moveDown(offerId: string, column: GridColumn) {
+      /** False on the last row. */
+      moveDown(offerId: string, column: GridColumn, toColumn = column) {
         const rows = listRef.current?.props.data ?? [];
         const index = rows.findIndex(({ id }) => id === offerId) + 1;
         const next = rows[index];
-        if (!next) return Keyboard.dismiss();
-        const cell = `${next.id} ${column}`;
+        if (!next) return false;
+        const cell = `${next.id} ${toColumn}`;
         const input = inputs.current.get(cell);
         awaited.current = input ? undefined : cell;
         // What is typed before the next row is drawn must not be added to this one.
@@ -34,6 +35,7 @@ export function useGridFocus() {
         else inputs.current.get(`${offerId} ${column}`)?.blur();
         const top = listRef.current?.getLayout(Math.max(0, index - 2))?.y ?? 0;
         listRef.current?.scrollToOffset({ offset: top, animated: false });
+        return true;
       },
     }),
     [],

@@ -1,11 +1,19 @@
 import { offerInput, type OfferInput } from '@fruit/domain/offers/input';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/services/api-error';
 import { changeOffer, createOffer } from '@/services/own-offers';
 import { showToast } from '@/stores/toast';
-import { blankOfferValues, changedFields, duplicateValues, OFFER_NUMBER_FIELDS, offerValues, stockText, toOfferInput } from '@/utils/offer-form';
+import {
+  blankOfferValues,
+  changedFields,
+  duplicateValues,
+  OFFER_NUMBER_FIELDS,
+  offerValues,
+  stockText,
+  toOfferInput,
+} from '@/utils/offer-form';
 import { standingOf } from '@/utils/own-offers';
 import { goBack } from '@/utils/routes';
 import { useCompany } from '../session';
@@ -22,7 +30,9 @@ export interface OfferFormSource {
 export function useOfferForm({ offer, original }: OfferFormSource) {
   const { t } = useTranslation('offers');
   const { currency } = useCompany();
-  const [defaultValues] = useState(() => (offer ? offerValues(offer) : original ? duplicateValues(original) : blankOfferValues(currency)));
+  const [defaultValues] = useState(() =>
+    offer ? offerValues(offer) : original ? duplicateValues(original) : blankOfferValues(currency),
+  );
   const [isExpired] = useState(() => offer !== undefined && standingOf(offer, Date.now()) === 'expired');
   /** The offer as the form shows it to have been, against which changes are found. */
   const opened = useRef(offer);
@@ -56,13 +66,15 @@ export function useOfferForm({ offer, original }: OfferFormSource) {
     },
   });
 
-  const followStock = useEffectEvent(() => {
-    const { form } = apiForm;
-    if (!offer || !opened.current || form.getValues('availablePackages') !== stockText(opened.current)) return;
-    opened.current = { ...opened.current, availablePackages: offer.availablePackages };
+  // The stock on screen follows orders until it is typed over.
+  const { form } = apiForm;
+  useEffect(() => {
+    const shown = opened.current;
+    if (!offer || !shown || offer.availablePackages === shown.availablePackages) return;
+    if (form.getValues('availablePackages') !== stockText(shown)) return;
+    opened.current = { ...shown, availablePackages: offer.availablePackages };
     form.resetField('availablePackages', { defaultValue: stockText(offer) });
-  });
-  useEffect(() => followStock(), [offer?.availablePackages]);
+  }, [form, offer]);
 
   const saveAs = (status: 'draft' | 'live') => () => {
     savingAs.current = status;

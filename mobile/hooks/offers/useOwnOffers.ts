@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@fruit/domain/limits';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -7,13 +8,28 @@ import { realtime } from '@/services/realtime';
 import { mergeOffers } from '@/utils/own-offers';
 
 const queryKey = ['own-offers'];
-/** An order changes one offer, which is not worth fetching thousands for. */
 const MOST_FETCHED_SINGLY = 5;
 
+const knownOffers = () => queryClient.getQueryData<OwnOffer[]>(queryKey) ?? [];
+
+/** A list that was on its way during a save must not bring the old price back. */
+async function fetchNewest(signal: AbortSignal): Promise<OwnOffer[]> {
+  const fetched = await fetchOwnOffers(signal);
+  const ids = new Set(fetched.map(({ id }) => id));
+  return mergeOffers(
+    knownOffers().filter(({ id }) => ids.has(id)),
+    fetched,
+  );
+}
+
+/**
+ * A fetch that is under way may have missed the change, so another follows it. Cancelling it instead would, on a slow
+ * network and a busy morning, let none finish.
+ */
 export async function refetchOwnOffers(): Promise<void> {
-  // Invalidating alone would let a first load, begun before the change, stand.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  const refetch = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  if (queryClient.isFetching({ queryKey })) await refetch();
+  await refetch();
 }
 
 /** Shows the server's answer to a change at once, also when the socket is down. */
@@ -22,8 +38,9 @@ export function rememberOwnOffers(offers: OwnOffer[]): void {
   if (queryClient.isFetching({ queryKey })) void refetchOwnOffers();
 }
 
+/** An order changes one offer, which is not worth fetching thousands for. */
 function followChange({ ids }: { ids: string[] }): void {
-  if (ids.length > MOST_FETCHED_SINGLY) void refetchOwnOffers();
+  if (ids.length > MOST_FETCHED_SINGLY || knownOffers().length <= MAX_PAGE_SIZE) void refetchOwnOffers();
   else Promise.all(ids.map(fetchOwnOffer)).then(rememberOwnOffers, refetchOwnOffers);
 }
 
@@ -39,5 +56,5 @@ function follow(): () => void {
 /** All the company's offers, kept current. */
 export function useOwnOffers() {
   useEffect(follow, []);
-  return useQuery({ queryKey, queryFn: ({ signal }) => fetchOwnOffers(signal) });
+  return useQuery({ queryKey, queryFn: ({ signal }) => fetchNewest(signal) });
 }
