@@ -29,6 +29,7 @@ export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+  price: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 22 },
   strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },

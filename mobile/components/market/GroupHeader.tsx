@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProductIcon } from '@/components/catalog/ProductIcon';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { PlainLine, PlainText } from '@/components/ui/PlainText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useProductName } from '@/hooks/catalog/useProductName';
 import { useFavourites } from '@/hooks/market/useFavourites';
@@ -33,23 +32,22 @@ export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { pro
       >
         <ProductIcon productId={productId} size={32} />
         <View style={styles.text}>
-          <View style={styles.line}>
-            <AppText variant="strong" weight="bold" numberOfLines={1} grow>
+          <PlainLine>
+            <PlainText variant="strong" weight="bold" fit="fill">
               {product}
-            </AppText>
-            <AppText variant="caption" weight="semibold" color="accent">
-              {texts.compare}
-            </AppText>
-            <Icon name="chevron-right" size={16} />
-          </View>
-          <View style={[styles.line, styles.figures]}>
-            <AppText variant="caption" color="secondary" numberOfLines={1} grow>
+            </PlainText>
+            <PlainText variant="caption" weight="semibold" color="accent">
+              {`${texts.compare} ›`}
+            </PlainText>
+          </PlainLine>
+          <PlainLine>
+            <PlainText variant="caption" color="secondary" fit="fill">
               {counts}
-            </AppText>
-            <AppText variant="caption" weight="semibold" figures>
+            </PlainText>
+            <PlainText variant="caption" weight="semibold" figures>
               {range}
-            </AppText>
-          </View>
+            </PlainText>
+          </PlainLine>
         </View>
       </Touchable>
       <IconButton
@@ -81,6 +79,4 @@ const useStyles = makeStyles(({ colors, space }) => ({
     paddingVertical: 6,
   },
   text: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  figures: { columnGap: space.xs },
 }));

@@ -1,6 +1,6 @@
 import type { Offer } from '@fruit/domain/offers/schema';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { PlainLine, PlainText } from '@/components/ui/PlainText';
 import { useNow } from '@/hooks/kit/useNow';
 import type { RowTexts } from '@/hooks/market/useRowTexts';
 import { useCountries } from '@/hooks/useCountries';
@@ -30,15 +30,15 @@ function useFactTexts({ offer, texts, gone }: OfferFactsProps) {
     pack: namesWeight ? offer.packaging : `${offer.packaging} ${formatWeight(offer.netWeightKg)}`.trim(),
     stock: gone ? texts.gone : texts.left(offer.availablePackages),
     organic: offer.organic && (
-      <AppText variant="caption" weight="semibold" color="success">
+      <PlainText variant="caption" weight="semibold" color="success">
         {texts.organic}
-      </AppText>
+      </PlainText>
     ),
     move: offer.previousPricePerPackage !== null && <PriceMove offer={offer} />,
     age: (
-      <AppText variant="caption" color={now - Date.parse(offer.pricedAt) > STALE_PRICE_MS ? 'warning' : 'secondary'}>
+      <PlainText variant="caption" color={now - Date.parse(offer.pricedAt) > STALE_PRICE_MS ? 'warning' : 'secondary'}>
         {formatRelative(offer.pricedAt)}
-      </AppText>
+      </PlainText>
     ),
   };
 }
@@ -46,32 +46,31 @@ function useFactTexts({ offer, texts, gone }: OfferFactsProps) {
 /** Three short lines, for a phone. What may be long comes last in its line, where it is cut first. */
 export function OfferLines(props: OfferFactsProps) {
   const { offer, texts, foreign, gone } = props;
-  const styles = useStyles();
   const { grade, pack, stock, organic, move, age } = useFactTexts(props);
   return (
     <>
-      <View style={styles.line}>
-        <AppText variant="label" numberOfLines={1} style={styles.shrinking}>
+      <PlainLine>
+        <PlainText variant="label" fit="shrink">
           {offer.supplierName}
-        </AppText>
-        <AppText variant="caption" color="secondary" style={styles.spacer}>
+        </PlainText>
+        <PlainText variant="caption" color="secondary" fit="grow">
           {offer.incoterm}
-        </AppText>
+        </PlainText>
         <OfferPrice offer={offer} foreign={foreign} texts={texts} />
-      </View>
-      <View style={styles.line}>
+      </PlainLine>
+      <PlainLine>
         {organic}
-        <AppText variant="caption" numberOfLines={1} grow>
+        <PlainText variant="caption" fit="fill">
           {dotted(offer.origin, grade, offer.variety)}
-        </AppText>
+        </PlainText>
         {move}
-      </View>
-      <View style={styles.line}>
-        <AppText variant="caption" color={gone ? 'danger' : 'secondary'} numberOfLines={1} grow>
+      </PlainLine>
+      <PlainLine>
+        <PlainText variant="caption" color={gone ? 'danger' : 'secondary'} fit="fill">
           {dotted(stock, !gone && pack)}
-        </AppText>
+        </PlainText>
         {age}
-      </View>
+      </PlainLine>
     </>
   );
 }
@@ -84,52 +83,51 @@ export function OfferColumns(props: OfferFactsProps) {
   const { grade, pack, stock, organic, move, age } = useFactTexts(props);
   const cell = (top: string, bottom: string | null) => (
     <>
-      <AppText variant="small" numberOfLines={1}>
+      <PlainText variant="small" fit="shrink">
         {top}
-      </AppText>
-      <AppText variant="caption" color="secondary" numberOfLines={1}>
+      </PlainText>
+      <PlainText variant="caption" color="secondary" fit="shrink">
         {bottom}
-      </AppText>
+      </PlainText>
     </>
   );
   return (
     <View style={styles.columns}>
       <View style={styles.broad}>
-        <AppText variant="label" numberOfLines={1}>
+        <PlainText variant="label" fit="shrink">
           {offer.supplierName}
-        </AppText>
-        <View style={styles.line}>
+        </PlainText>
+        <PlainLine>
           {organic}
-          <AppText variant="caption" color="secondary" numberOfLines={1} grow>
+          <PlainText variant="caption" color="secondary" fit="fill">
             {offer.incoterm}
-          </AppText>
-        </View>
+          </PlainText>
+        </PlainLine>
       </View>
-      <View style={styles.broad}>{cell(dotted(offer.variety, countryName(offer.origin)), grade)}</View>
+      <View style={styles.broad}>{cell(countryName(offer.origin), dotted(grade, offer.variety))}</View>
       <View style={styles.narrow}>
         {cell(pack, `${formatNumber(offer.packagesPerPallet)}/${texts.unit('pallet')}`)}
       </View>
-      <AppText variant="small" color={gone ? 'danger' : 'default'} align="right" figures style={styles.stock}>
-        {stock}
-      </AppText>
+      <View style={styles.stock}>
+        <PlainText variant="small" color={gone ? 'danger' : 'default'} figures>
+          {stock}
+        </PlainText>
+      </View>
       <View style={styles.price}>
         <OfferPrice offer={offer} foreign={foreign} texts={texts} />
-        <View style={styles.line}>
+        <PlainLine>
           {move}
           {age}
-        </View>
+        </PlainLine>
       </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  shrinking: { flexShrink: 1 },
-  spacer: { flexGrow: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   broad: { flex: 3 },
   narrow: { flex: 2 },
-  stock: { width: 88 },
-  price: { minWidth: 152, alignItems: 'flex-end' },
+  stock: { minWidth: 80, alignItems: 'flex-end' },
+  price: { minWidth: 144, alignItems: 'flex-end' },
 }));

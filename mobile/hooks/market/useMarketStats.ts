@@ -1,4 +1,4 @@
-import type { MarketStats } from '@fruit/domain/offers/schema';
+import type { MarketStats, Offer } from '@fruit/domain/offers/schema';
 import { summarizeMarket } from '@fruit/domain/offers/stats';
 import { useMemo } from 'react';
 import { useCompany } from '@/hooks/session';
@@ -25,7 +25,7 @@ export function useMarketStats(): Partial<MarketStats> {
   });
   useInvalidateOn('tender:updated', MARKET_STATS_KEY);
   const own = useMemo(
-    () => byProduct && summarizeMarket([...byProduct.values()].flat(), currency),
+    () => byProduct && summarizeMarket(([] as Offer[]).concat(...byProduct.values()), currency),
     [byProduct, currency],
   );
   return { ...counted, ...own };

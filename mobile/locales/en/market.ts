@@ -56,8 +56,6 @@ export default {
     left: '{{number, number}} left',
     qualityClass: 'Cl. {{name}}',
     gone: 'No longer available',
-    up: 'Up {{percent}}',
-    down: 'Down {{percent}}',
     inCurrency: 'In {{currency}}',
   },
   empty: {

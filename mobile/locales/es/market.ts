@@ -56,8 +56,6 @@ export default {
     left: '{{number, number}} disp.',
     qualityClass: 'Cat. {{name}}',
     gone: 'Ya no disponible',
-    up: 'Sube un {{percent}}',
-    down: 'Baja un {{percent}}',
     inCurrency: 'En {{currency}}',
   },
   empty: {

@@ -57,8 +57,6 @@ export default {
     left: '{{number, number}} dispo.',
     qualityClass: 'Cat. {{name}}',
     gone: 'Plus disponible',
-    up: 'En hausse de {{percent}}',
-    down: 'En baisse de {{percent}}',
     inCurrency: 'En {{currency}}',
   },
   empty: {

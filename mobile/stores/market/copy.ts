@@ -52,8 +52,12 @@ export function packMarket(byProduct: OffersByProduct, total: number, updatedAt:
 
 export function unpackMarket({ fields, values, cells }: MarketCopy): Offer[] {
   const offers: Offer[] = [];
+  // Copies of one parsed object share a shape. Built up key by key, each would be a slow dictionary for as long as it lives.
+  const blank: Record<keyof Offer, unknown> = JSON.parse(
+    JSON.stringify(Object.fromEntries(fields.map((field) => [field, null]))),
+  );
   for (let cell = 0; cell < cells.length;) {
-    const offer: Partial<Record<keyof Offer, unknown>> = {};
+    const offer = { ...blank };
     for (const field of fields) offer[field] = values[cells[cell++] as number];
     offers.push(offer as Offer);
   }
