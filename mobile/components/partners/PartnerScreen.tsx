@@ -7,7 +7,6 @@ import { MenuRow } from '@/components/layout/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { SupplierCardSection } from '@/components/supplier-cards/SupplierCardSection';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { useRefresh } from '@/hooks/kit/useRefresh';
@@ -15,7 +14,7 @@ import { refreshPartners, useLinkWith } from '@/hooks/partners/useLinks';
 import { useSideParam } from '@/hooks/partners/useSideParam';
 import { useCanAct, useIsAdmin, useSide } from '@/hooks/session';
 import { refreshCards } from '@/hooks/supplier-cards/useSupplierCards';
-import { useOnline } from '@/stores/connection';
+import { EditButton } from './EditButton';
 import { LinkButtons } from './LinkButtons';
 import { LinkCard } from './LinkCard';
 import { TermsRows } from './TermsRows';
@@ -50,22 +49,11 @@ export function PartnerScreen({ partnerId }: { partnerId: string }) {
 }
 
 function PartnerDetails({ link }: { link: PartnerLink }) {
-  const { t } = useTranslation(['partners', 'common']);
+  const { t } = useTranslation('partners');
   const setsTerms = useCanAct('supplier') && link.side === 'supplier';
-  const online = useOnline();
   const hasTraded = link.linkedAt !== null;
   const percent = link.priceAdjustmentPercent;
-  const editTerms = (
-    <Button
-      variant="text"
-      compact
-      icon="edit"
-      label={t('common:actions.edit')}
-      accessibilityLabel={t('termsForm.open')}
-      disabled={!online}
-      onPress={() => openTerms(link.partner.id)}
-    />
-  );
+  const editTerms = <EditButton label={t('termsForm.open')} onPress={() => openTerms(link.partner.id)} />;
   return (
     <>
       <LinkCard link={link} isHeading />

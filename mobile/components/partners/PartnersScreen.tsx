@@ -5,13 +5,13 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
 import { Notice } from '@/components/ui/Notice';
-import { Segmented } from '@/components/ui/Segmented';
 import { Row } from '@/components/ui/Stack';
 import { usePartnerTabs, type PartnerItem } from '@/hooks/partners/usePartnerTabs';
 import { useIsAdmin, useMember } from '@/hooks/session';
 import { LinkCard } from './LinkCard';
 import { ReceivedInvitationCard } from './ReceivedInvitationCard';
 import { SentInvitationCard } from './SentInvitationCard';
+import { PartnerTabs } from './PartnerTabs';
 import { WAYS } from './paths';
 
 const WAY_OUT_OF_EMPTY = { active: 'invite', incoming: 'share', sent: 'find', invited: 'invite' } as const;
@@ -24,14 +24,6 @@ export function PartnersScreen() {
   const ways = isAdmin ? (['find', 'invite', 'share'] as const) : (['find', 'share'] as const);
   const wayOut = WAY_OUT_OF_EMPTY[tab];
 
-  // Only what needs an answer gets the loud bubble.
-  const tabs = counts.map(({ name, count }) => {
-    const label = t(`tabs.${name}`);
-    return name === 'incoming' || count === 0
-      ? { value: name, label, count }
-      : { value: name, label: `${label} ${count}` };
-  });
-
   function renderItem({ kind, record }: PartnerItem) {
     if (kind === 'link') return <LinkCard link={record} />;
     if (kind === 'sent') return <SentInvitationCard key={record.id} invitation={record} />;
@@ -43,18 +35,10 @@ export function PartnersScreen() {
       {missesInvitation && <Notice tone="warning" message={t('invitation.notHere', { email })} />}
       <Row align="stretch">
         {ways.map((way) => (
-          <Button
-            key={way}
-            {...WAYS[way]}
-            compact
-            flex={1}
-            variant="outline"
-            label={t(`ways.${way}Short`)}
-            accessibilityLabel={t(`ways.${way}Short`)}
-          />
+          <Button key={way} {...WAYS[way]} compact flex={1} variant="outline" label={t(`ways.${way}Short`)} />
         ))}
       </Row>
-      <Segmented label={t('title')} options={tabs} value={tab} onChange={setTab} />
+      <PartnerTabs counts={counts} tab={tab} onChange={setTab} />
       {!isAdmin && <IconRow icon="info" color="secondary" text={t('adminsOnly')} />}
     </>
   );

@@ -4,32 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/data/QueryState';
 import { ValueRow } from '@/components/data/ValueRow';
 import { Section } from '@/components/layout/Section';
+import { EditButton } from '@/components/partners/EditButton';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useCanAct } from '@/hooks/session';
 import { useStrategyFigures } from '@/hooks/supplier-cards/useStrategyFigures';
 import { useSupplierCard } from '@/hooks/supplier-cards/useSupplierCards';
-import { useOnline } from '@/stores/connection';
 import { formatDateTime } from '@/utils/dates';
 import { ContactRow } from './ContactRow';
 
 export function SupplierCardSection({ supplierId }: { supplierId: string }) {
-  const { t } = useTranslation(['supplierCards', 'common']);
+  const { t } = useTranslation('supplierCards');
   const query = useSupplierCard(supplierId);
   const mayEdit = useCanAct('buyer');
-  const online = useOnline();
-  const edit = (
-    <Button
-      variant="text"
-      compact
-      icon="edit"
-      label={t('common:actions.edit')}
-      accessibilityLabel={t('edit')}
-      disabled={!online}
-      onPress={() => router.push(`/partners/card/${supplierId}`)}
-    />
-  );
+  const edit = <EditButton label={t('edit')} onPress={() => router.push(`/partners/card/${supplierId}`)} />;
   return (
     <Section title={t('title')} action={mayEdit && edit} testID="supplier-card">
       <QueryState query={query}>{(card) => card && <CardDetails card={card} />}</QueryState>

@@ -4,8 +4,7 @@ import type { OpenInvitation, SentInvitation } from '@fruit/domain/partners/invi
 import { presentProfile } from '../companies/queries';
 import type { InvitationRow } from '../platform/database/tables/partners';
 import type { Db } from '../platform/database/types';
-import { decodeCursor, toPage } from '../platform/paging';
-import { idCursor } from './link.queries';
+import { pageById } from './page-by-id';
 
 export const isOpen = (row: InvitationRow, now: number): boolean => row.status === 'pending' && row.expires_at > now;
 
@@ -22,25 +21,9 @@ export const sentBy = (db: Db, companyId: string) =>
   db.selectFrom('partner_invitations').selectAll().where('company_id', '=', companyId);
 
 /** Those that can still be resent: an accepted one has become a link, and a revoked one is gone. */
-export async function listSent(
-  db: Db,
-  companyId: string,
-  { cursor, limit }: PageQuery,
-  now: number,
-): Promise<Page<SentInvitation>> {
-  const [after] = decodeCursor(cursor, idCursor) ?? [''];
-  const rows = await sentBy(db, companyId)
-    .where('status', 'in', ['pending', 'declined'])
-    .where('id', '>', after)
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.id],
-    (row) => presentSent(row, now),
-  );
+export function listSent(db: Db, companyId: string, page: PageQuery, now: number): Promise<Page<SentInvitation>> {
+  const query = sentBy(db, companyId).where('status', 'in', ['pending', 'declined']);
+  return pageById(query, 'id', page, (row) => presentSent(row, now));
 }
 
 export const emailsOf = (db: Db, companyId: string) =>
@@ -50,36 +33,21 @@ export const emailsOf = (db: Db, companyId: string) =>
 export const sentTo = (db: Db, companyId: string) =>
   db.selectFrom('partner_invitations as invitation').where('invitation.email', 'in', emailsOf(db, companyId));
 
-export async function listReceived(
-  db: Db,
-  companyId: string,
-  { cursor, limit }: PageQuery,
-  now: number,
-): Promise<Page<OpenInvitation>> {
-  const [after] = decodeCursor(cursor, idCursor) ?? [''];
-  const rows = await sentTo(db, companyId)
+export function listReceived(db: Db, companyId: string, page: PageQuery, now: number): Promise<Page<OpenInvitation>> {
+  const query = sentTo(db, companyId)
     .innerJoin('companies', 'companies.id', 'invitation.company_id')
     .selectAll('companies')
     .select(['invitation.id as invitation_id', 'invitation.email', 'invitee_side', 'expires_at'])
     .where('invitation.company_id', '!=', companyId)
     .where('invitation.status', '=', 'pending')
-    .where('expires_at', '>', now)
-    .where('invitation.id', '>', after)
-    .orderBy('invitation.id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.invitation_id],
-    (row) => ({
-      id: row.invitation_id,
-      email: row.email,
-      as: row.invitee_side,
-      company: presentProfile(row),
-      expiresAt: toTimestamp(row.expires_at),
-    }),
-  );
+    .where('expires_at', '>', now);
+  return pageById(query, 'invitation.id', page, (row) => ({
+    id: row.invitation_id,
+    email: row.email,
+    as: row.invitee_side,
+    company: presentProfile(row),
+    expiresAt: toTimestamp(row.expires_at),
+  }));
 }
 
 /** The companies, other than the inviter, to which these addresses belong. The inviter must never learn of them. */

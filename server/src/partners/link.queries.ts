@@ -1,17 +1,15 @@
 import { otherSide, type Parties, type Side } from '@fruit/domain/accounts/roles';
 import { toTimestamp } from '@fruit/domain/dates';
-import * as field from '@fruit/domain/fields';
 import type { Page } from '@fruit/domain/paging';
 import type { LinkQuery, PartnerLink } from '@fruit/domain/partners/links';
 import type { ExpressionBuilder } from 'kysely';
-import { z } from 'zod';
 import { presentProfile } from '../companies/queries';
 import type { Actor } from '../platform/callers';
 import type { LinkRow } from '../platform/database/tables/partners';
 import type { Db, Tables } from '../platform/database/types';
 import { fromJsonText } from '../platform/json-text';
-import { decodeCursor, toPage } from '../platform/paging';
 import { found } from '../platform/refusals';
+import { pageById } from './page-by-id';
 
 type Viewer = Pick<Actor, 'companyId' | 'timeZone'>;
 
@@ -75,28 +73,11 @@ export async function readLink(db: Db, viewer: Viewer, id: string): Promise<Part
   return presentLink(found(row), viewer);
 }
 
-export const idCursor = z.tuple([field.id]);
-
-export async function listLinks(
-  db: Db,
-  viewer: Viewer,
-  { side, status, cursor, limit }: LinkQuery,
-): Promise<Page<PartnerLink>> {
+export function listLinks(db: Db, viewer: Viewer, { side, status, ...page }: LinkQuery): Promise<Page<PartnerLink>> {
   let query = selectLinks(db, viewer.companyId);
-  const after = decodeCursor(cursor, idCursor);
   if (side) query = query.where(`${side}_company_id`, '=', viewer.companyId);
   if (status) query = query.where('status', '=', status);
-  if (after) query = query.where('partner_links.id', '>', after[0]);
-  const rows = await query
-    .orderBy('partner_links.id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.id],
-    (row) => presentLink(row, viewer),
-  );
+  return pageById(query, 'partner_links.id', page, (row) => presentLink(row, viewer));
 }
 
 const lockLinks = (db: Db) => db.selectFrom('partner_links').selectAll().orderBy('id').forNoKeyUpdate();

@@ -1,10 +1,9 @@
 import { toTimestamp } from '@fruit/domain/dates';
 import type { Page, PageQuery } from '@fruit/domain/paging';
 import type { CardContent, SupplierCard } from '@fruit/domain/supplier-cards/schema';
-import { idCursor } from '../partners/link.queries';
+import { pageById } from '../partners/page-by-id';
 import type { Db } from '../platform/database/types';
 import { fromJsonText } from '../platform/json-text';
-import { decodeCursor, toPage } from '../platform/paging';
 import { found } from '../platform/refusals';
 
 const EMPTY_CARD: CardContent = {
@@ -45,16 +44,5 @@ export const presentCard = (row: CardRow): SupplierCard => ({
 export const getCard = async (db: Db, buyerCompanyId: string, supplierCompanyId: string): Promise<CardRow> =>
   found(await selectCards(db, buyerCompanyId).where('supplier_company_id', '=', supplierCompanyId).executeTakeFirst());
 
-export async function listCards(
-  db: Db,
-  buyerCompanyId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<SupplierCard>> {
-  const [after] = decodeCursor(cursor, idCursor) ?? [''];
-  const rows = await selectCards(db, buyerCompanyId)
-    .where('supplier_company_id', '>', after)
-    .orderBy('supplier_company_id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.supplier_company_id], presentCard);
-}
+export const listCards = (db: Db, buyerCompanyId: string, page: PageQuery): Promise<Page<SupplierCard>> =>
+  pageById(selectCards(db, buyerCompanyId), 'supplier_company_id', page, presentCard);
