@@ -52,10 +52,10 @@ export const GridRow = memo(function GridRow({ offer, grid, focus }: GridRowProp
     <Stack gap="xs" testID="grid-row" style={styles.row}>
       <Row>
         <Stack gap="none" grow>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={2}>
             {titleOf(offer)}
           </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
+          <AppText variant="caption" color="secondary">
             {detailsOf(offer)}
           </AppText>
           <AppText

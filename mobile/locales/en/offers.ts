@@ -38,7 +38,7 @@ export default {
     "resume": "Resume"
   },
   "actionHints": {
-    "renew": "Valid for {{days}} days from now",
+    "renew": "Valid for at least {{days}} more days",
     "pause": "Hidden from your customers",
     "resume": "Shown to your customers again"
   },

@@ -8,7 +8,7 @@ export default {
     "negotiations": "Negociaciones",
     "tenders": "Licitaciones"
   },
-  "search": "Producto, variedad o referencia",
+  "search": "Producto, variedad o ref.",
   "all": "Todas",
   "import": "Importar",
   "standing": {
@@ -40,7 +40,7 @@ export default {
     "resume": "Reactivar"
   },
   "actionHints": {
-    "renew": "Válida {{days}} días desde ahora",
+    "renew": "Válida al menos {{days}} días más",
     "pause": "Oculta para sus clientes",
     "resume": "Visible de nuevo para sus clientes"
   },

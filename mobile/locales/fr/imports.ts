@@ -19,7 +19,7 @@ export default {
     "title": "Comment il est lu",
     "update": "Les lignes retrouvent vos offres par leur référence. Référence et prix suffisent ; cellules vides et lignes absentes ne changent rien.",
     "create": "Une nouvelle offre demande : {{columns}}.",
-    "renew": "Chaque offre importée est prolongée de {{days}} jours. Celle que vous avez mise en pause le reste.",
+    "renew": "Chaque offre importée est prolongée pour {{days}} jours. Celle que vous avez mise en pause le reste.",
     "languages": "En-têtes, produits et pays peuvent être en français, en anglais ou en espagnol."
   },
   "counts": {

@@ -8,7 +8,7 @@ export default {
     "negotiations": "Négociations",
     "tenders": "Appels d’offres"
   },
-  "search": "Produit, variété ou référence",
+  "search": "Produit, variété ou réf.",
   "all": "Toutes",
   "import": "Importer",
   "standing": {
@@ -40,13 +40,13 @@ export default {
     "resume": "Réactiver"
   },
   "actionHints": {
-    "renew": "Valable {{days}} jours à partir de maintenant",
+    "renew": "Valable encore au moins {{days}} jours",
     "pause": "Masquée à vos clients",
     "resume": "De nouveau visible de vos clients"
   },
   "done": {
-    "renew_one": "Offre prolongée de {{days}} jours",
-    "renew_other": "{{count, number}} offres prolongées de {{days}} jours",
+    "renew_one": "Offre prolongée pour {{days}} jours",
+    "renew_other": "{{count, number}} offres prolongées pour {{days}} jours",
     "pause_one": "Offre mise en pause",
     "pause_other": "{{count, number}} offres mises en pause",
     "resume_one": "Offre réactivée",
