@@ -8,11 +8,13 @@ export const fetchOwnOffers = (signal?: AbortSignal) => http.all<OwnOffer>('/off
 
 export const fetchOwnOffer = (id: string) => http.get<OwnOffer>(`/offers/${encodeURIComponent(id)}`);
 
-export const createOffer = (offer: OfferInput, idempotencyKey: string) => http.post<OwnOffer>('/offers', offer, { idempotencyKey });
+export const createOffer = (offer: OfferInput, idempotencyKey: string) =>
+  http.post<OwnOffer>('/offers', offer, { idempotencyKey });
 
 export const changeOffer = (id: string, changes: OfferChanges) => http.patch<OwnOffer>(`/offers/${id}`, changes);
 
 /** All or nothing. */
-export const changeOffers = async (changes: OfferEdit[]) => (await http.patch<{ items: OwnOffer[] }>('/offers', { changes })).items;
+export const changeOffers = async (changes: OfferEdit[]) =>
+  (await http.patch<{ items: OwnOffer[] }>('/offers', { changes })).items;
 
 export const deleteOffer = (id: string) => http.delete(`/offers/${id}`);

@@ -6,7 +6,14 @@ import { pickFile, uploadBody } from './files/upload';
 import { http } from './http';
 
 // Android and Windows give CSV files several types.
-const PRICE_LIST_TYPES = [MIME_TYPES.xlsx, MIME_TYPES.csv, 'text/comma-separated-values', 'text/tab-separated-values', 'text/plain', 'application/vnd.ms-excel'];
+const PRICE_LIST_TYPES = [
+  MIME_TYPES.xlsx,
+  MIME_TYPES.csv,
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/vnd.ms-excel',
+];
 
 export const pickPriceList = () => pickFile(PRICE_LIST_TYPES);
 

@@ -41,7 +41,11 @@ export function createGridDrafts() {
         for (const [id, sent] of saved) {
           const now = drafts.get(id);
           const since = (column: GridColumn) => (now?.[column] === sent[column] ? undefined : now?.[column]);
-          const draft = { ...now, pricePerPackage: since('pricePerPackage'), availablePackages: since('availablePackages') };
+          const draft = {
+            ...now,
+            pricePerPackage: since('pricePerPackage'),
+            availablePackages: since('availablePackages'),
+          };
           if (draft.pricePerPackage || draft.availablePackages) drafts.set(id, draft);
           else drafts.delete(id);
         }

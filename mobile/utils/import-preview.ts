@@ -2,7 +2,8 @@ import type { ImportChange, ImportError, ImportResult } from '@fruit/domain/impo
 
 export type PreviewLine = { key: string; error: ImportError } | { key: string; change: ImportChange };
 
-const needsALook = ({ priceJump, soldSince, statusNote }: ImportChange) => priceJump || soldSince !== undefined || statusNote === 'staysPaused' || statusNote === 'staysDraft';
+const needsALook = ({ priceJump, soldSince, statusNote }: ImportChange) =>
+  priceJump || soldSince !== undefined || statusNote === 'staysPaused' || statusNote === 'staysDraft';
 
 /** The preview's lists that have something in them, the most urgent first. */
 export function previewGroups({ errors, changes }: ImportResult) {

@@ -2,7 +2,12 @@ import type { OfferChanges, OfferFields, OfferInput } from '@fruit/domain/offers
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { toInputText } from './numbers';
 
-export const OFFER_NUMBER_FIELDS = ['netWeightKg', 'packagesPerPallet', 'pricePerPackage', 'availablePackages'] as const;
+export const OFFER_NUMBER_FIELDS = [
+  'netWeightKg',
+  'packagesPerPallet',
+  'pricePerPackage',
+  'availablePackages',
+] as const;
 
 export const blankOfferValues = (currency: string) => ({
   productId: '',
@@ -46,7 +51,12 @@ export const offerValues = (offer: OwnOffer): OfferValues => ({
 });
 
 /** A copy is another lot: it needs its own SKU, stock and validity. */
-export const duplicateValues = (offer: OwnOffer): OfferValues => ({ ...offerValues(offer), sku: '', availablePackages: '', validUntil: '' });
+export const duplicateValues = (offer: OwnOffer): OfferValues => ({
+  ...offerValues(offer),
+  sku: '',
+  availablePackages: '',
+  validUntil: '',
+});
 
 export const toOfferInput = (values: OfferValues, status: 'draft' | 'live') => ({
   ...values,

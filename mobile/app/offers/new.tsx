@@ -7,5 +7,7 @@ import { OfferForm } from '@/components/offers/OfferForm';
 export default function NewOfferRoute() {
   const { t } = useTranslation('offers');
   const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
-  return <Screen title={t('form.newTitle')}>{copyOf ? <LoadedOfferForm offerId={copyOf} asCopy /> : <OfferForm />}</Screen>;
+  return (
+    <Screen title={t('form.newTitle')}>{copyOf ? <LoadedOfferForm offerId={copyOf} asCopy /> : <OfferForm />}</Screen>
+  );
 }

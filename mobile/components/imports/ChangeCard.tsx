@@ -42,12 +42,18 @@ export function ChangeCard({ change, restock }: { change: ImportChange; restock:
           .filter(({ column }) => action !== 'created' || SHOWN_WHEN_NEW.includes(column))
           .map((field) => (
             <Row key={field.column} align="flex-start">
-              <AppText variant="small" color="secondary">{columnLabel(field.column)}</AppText>
-              <AppText variant="label" align="right" grow>{changeText(field)}</AppText>
+              <AppText variant="small" color="secondary">
+                {columnLabel(field.column)}
+              </AppText>
+              <AppText variant="label" align="right" grow>
+                {changeText(field)}
+              </AppText>
             </Row>
           ))}
         {change.priceJump && <IconRow icon="warning" color="warning" text={t('priceJump')} />}
-        {soldSince && <IconRow icon="inventory-2" color="warning" text={t(restock ? 'stockRaised' : 'stockKept', soldSince)} />}
+        {soldSince && (
+          <IconRow icon="inventory-2" color="warning" text={t(restock ? 'stockRaised' : 'stockKept', soldSince)} />
+        )}
         {statusNote && <IconRow icon="info" text={t(`statusNotes.${statusNote}`)} />}
       </Stack>
     </Card>

@@ -31,7 +31,13 @@ export function ImportScreen() {
     />
   );
   return (
-    <Screen title={t('previewTitle')} scroll={false} width="narrow" banner={<OfflineBanner />} footer={count > 0 && actions}>
+    <Screen
+      title={t('previewTitle')}
+      scroll={false}
+      width="narrow"
+      banner={<OfflineBanner />}
+      footer={count > 0 && actions}
+    >
       <PreviewList preview={preview} importing={importing} />
     </Screen>
   );

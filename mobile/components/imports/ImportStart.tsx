@@ -29,8 +29,16 @@ export function ImportStart({ importing }: { importing: PriceListImport }) {
     <Stack gap="xl">
       <Stack gap="sm">
         <AppText>{t('intro')}</AppText>
-        <Button icon="upload-file" label={t('choose')} busy={importing.isChecking} disabled={!online} onPress={importing.choose} />
-        <AppText variant="caption" color="secondary" align="center">{t('limits', { rows: MAX_IMPORT_ROWS })}</AppText>
+        <Button
+          icon="upload-file"
+          label={t('choose')}
+          busy={importing.isChecking}
+          disabled={!online}
+          onPress={importing.choose}
+        />
+        <AppText variant="caption" color="secondary" align="center">
+          {t('limits', { rows: MAX_IMPORT_ROWS })}
+        </AppText>
         <FormError message={importing.failure} />
       </Stack>
       <Section title={t('start.title')}>
@@ -40,7 +48,10 @@ export function ImportStart({ importing }: { importing: PriceListImport }) {
       </Section>
       <Section title={t('rules.title')}>
         <IconRow icon="sell" text={t('rules.update')} />
-        <IconRow icon="add-circle" text={t('rules.create', { columns: COLUMNS_TO_CREATE.map(columnLabel).join(', ') })} />
+        <IconRow
+          icon="add-circle"
+          text={t('rules.create', { columns: COLUMNS_TO_CREATE.map(columnLabel).join(', ') })}
+        />
         <IconRow icon="update" text={t('rules.renew', { days: DEFAULT_VALIDITY_DAYS })} />
         <IconRow icon="translate" text={t('rules.languages')} />
       </Section>

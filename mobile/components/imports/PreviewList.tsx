@@ -30,13 +30,24 @@ export function PreviewList({ preview, importing }: { preview: ImportPreview; im
           <PreviewSummary preview={preview} importing={importing} />
           <ChipRow>
             {groups.map(({ name, lines }) => (
-              <Chip key={name} label={`${t(`groups.${name}`)} ${formatNumber(lines.length)}`} selected={name === current?.name} onPress={() => setChosen(name)} />
+              <Chip
+                key={name}
+                label={`${t(`groups.${name}`)} ${formatNumber(lines.length)}`}
+                selected={name === current?.name}
+                onPress={() => setChosen(name)}
+              />
             ))}
           </ChipRow>
         </Stack>
       }
       renderItem={({ item }) => (
-        <View style={styles.line}>{'error' in item ? <ErrorCard error={item.error} /> : <ChangeCard change={item.change} restock={preview.restock} />}</View>
+        <View style={styles.line}>
+          {'error' in item ? (
+            <ErrorCard error={item.error} />
+          ) : (
+            <ChangeCard change={item.change} restock={preview.restock} />
+          )}
+        </View>
       )}
     />
   );

@@ -28,15 +28,32 @@ export function MyOffers() {
     title: t('empty.title'),
     message: t('empty.message'),
     action: { label: t('empty.create'), onPress: create },
-    children: <Button variant="text" icon="upload-file" label={t('empty.import')} onPress={() => router.push('/offers/import')} />,
+    children: (
+      <Button
+        variant="text"
+        icon="upload-file"
+        label={t('empty.import')}
+        onPress={() => router.push('/offers/import')}
+      />
+    ),
   };
   const noMatch: EmptyStateProps = { icon: 'search-off', title: t('noMatch.title'), message: t('noMatch.message') };
 
   const renderOffer = (offer: OwnOffer) =>
     selection.ids ? (
-      <OwnOfferRow offer={offer} now={now} selected={selection.ids.has(offer.id)} onPress={() => selection.toggle(offer.id)} />
+      <OwnOfferRow
+        offer={offer}
+        now={now}
+        selected={selection.ids.has(offer.id)}
+        onPress={() => selection.toggle(offer.id)}
+      />
     ) : (
-      <OwnOfferRow offer={offer} now={now} onPress={() => router.push(`/offers/edit/${offer.id}`)} onMore={mayEdit ? () => setOpenedId(offer.id) : undefined} />
+      <OwnOfferRow
+        offer={offer}
+        now={now}
+        onPress={() => router.push(`/offers/edit/${offer.id}`)}
+        onMore={mayEdit ? () => setOpenedId(offer.id) : undefined}
+      />
     );
 
   return (

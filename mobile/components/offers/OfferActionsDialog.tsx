@@ -29,8 +29,16 @@ export function OfferActionsDialog({ offer, actions, onClose }: OfferActionsDial
   return (
     <Dialog visible dismissable title={name} onClose={onClose}>
       <Stack gap="sm">
-        <MenuRow icon="edit" label={t('common:actions.edit')} onPress={closeAnd(() => router.push(`/offers/edit/${offer.id}`))} />
-        <MenuRow icon="content-copy" label={t('actions.duplicate')} onPress={closeAnd(() => router.push(`/offers/new?copyOf=${offer.id}`))} />
+        <MenuRow
+          icon="edit"
+          label={t('common:actions.edit')}
+          onPress={closeAnd(() => router.push(`/offers/edit/${offer.id}`))}
+        />
+        <MenuRow
+          icon="content-copy"
+          label={t('actions.duplicate')}
+          onPress={closeAnd(() => router.push(`/offers/new?copyOf=${offer.id}`))}
+        />
         {BULK_ACTIONS.filter((action) => suitedTo(action, [offer]).length > 0).map((action) => (
           <MenuRow
             key={action}
@@ -42,7 +50,13 @@ export function OfferActionsDialog({ offer, actions, onClose }: OfferActionsDial
             onPress={closeAnd(() => actions.apply(action, [offer]))}
           />
         ))}
-        <MenuRow danger icon="delete" label={t('common:actions.delete')} disabled={offline} onPress={closeAnd(() => actions.remove(offer, name))} />
+        <MenuRow
+          danger
+          icon="delete"
+          label={t('common:actions.delete')}
+          disabled={offline}
+          onPress={closeAnd(() => actions.remove(offer, name))}
+        />
       </Stack>
     </Dialog>
   );

@@ -26,7 +26,10 @@ export function OfferForm(source: OfferFormSource) {
   const online = useOnline();
   const status = source.offer?.status ?? 'draft';
   const days = DEFAULT_VALIDITY_DAYS;
-  const classes = [{ value: '', label: t('form.noClass') }, ...QUALITY_CLASSES.map((name) => ({ value: name, label: name }))];
+  const classes = [
+    { value: '', label: t('form.noClass') },
+    ...QUALITY_CLASSES.map((name) => ({ value: name, label: name })),
+  ];
 
   return (
     <Stack gap="xl">
@@ -45,10 +48,22 @@ export function OfferForm(source: OfferFormSource) {
       </Section>
 
       <Section title={t('form.packing')} gap="md">
-        <TextField control={control} name="packaging" label={t('form.packaging')} placeholder={t('form.packagingExample')} />
+        <TextField
+          control={control}
+          name="packaging"
+          label={t('form.packaging')}
+          placeholder={t('form.packagingExample')}
+        />
         <Row gap="md" align="flex-start">
           <NumberField grow control={control} name="netWeightKg" label={t('form.netWeight')} suffix="kg" required />
-          <NumberField grow integer control={control} name="packagesPerPallet" label={t('form.packagesPerPallet')} required />
+          <NumberField
+            grow
+            integer
+            control={control}
+            name="packagesPerPallet"
+            label={t('form.packagesPerPallet')}
+            required
+          />
         </Row>
       </Section>
 
@@ -59,18 +74,32 @@ export function OfferForm(source: OfferFormSource) {
         </Row>
         <NumberField integer control={control} name="availablePackages" label={t('form.stock')} required />
         <PricePreview control={control} />
-        <MomentField control={control} name="validUntil" mode="datetime" label={t('form.validUntil')} hint={t('form.validUntilHint', { days })} />
+        <MomentField
+          control={control}
+          name="validUntil"
+          mode="datetime"
+          label={t('form.validUntil')}
+          hint={t('form.validUntilHint', { days })}
+        />
       </Section>
 
       <Section title={t('form.more')} gap="md">
         <TextField control={control} name="sku" kind="code" label={t('form.sku')} hint={t('form.skuHint')} />
-<CertificatesField control={control} name="certificateIds" />
+        <CertificatesField control={control} name="certificateIds" />
       </Section>
 
       <Stack gap="sm">
         {!online && <Notice tone="warning" icon="cloud-off" message={t('offline')} />}
-        <FormActions onSubmit={save} submitLabel={t(status === 'draft' ? 'form.publish' : 'common:actions.save')} busy={submitting} disabled={!online} error={message} />
-        {status === 'draft' && <Button variant="text" label={t('form.saveDraft')} disabled={submitting || !online} onPress={saveDraft} />}
+        <FormActions
+          onSubmit={save}
+          submitLabel={t(status === 'draft' ? 'form.publish' : 'common:actions.save')}
+          busy={submitting}
+          disabled={!online}
+          error={message}
+        />
+        {status === 'draft' && (
+          <Button variant="text" label={t('form.saveDraft')} disabled={submitting || !online} onPress={saveDraft} />
+        )}
       </Stack>
     </Stack>
   );

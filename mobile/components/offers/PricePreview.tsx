@@ -22,9 +22,15 @@ export function PricePreview({ control }: { control: Control<OfferValues> }) {
 
   const per = (unit: 'kg' | 'pallet', isKnown: number) => ({
     label: t(`common:perUnit.${unit}`),
-    value: pricePerPackage && isKnown ? formatMoney(priceIn(unit, { pricePerPackage, netWeightKg, packagesPerPallet }), currency) : UNKNOWN,
+    value:
+      pricePerPackage && isKnown
+        ? formatMoney(priceIn(unit, { pricePerPackage, netWeightKg, packagesPerPallet }), currency)
+        : UNKNOWN,
     testID: `price-per-${unit}`,
   });
-  const onOffer = { label: t('form.onOffer'), value: packages && netWeightKg ? formatWeight(weightOf(packages, netWeightKg)) : UNKNOWN };
+  const onOffer = {
+    label: t('form.onOffer'),
+    value: packages && netWeightKg ? formatWeight(weightOf(packages, netWeightKg)) : UNKNOWN,
+  };
   return <SummaryStrip items={[per('kg', netWeightKg), per('pallet', packagesPerPallet), onOffer]} />;
 }

@@ -46,12 +46,26 @@ export function QuickEdit() {
         {state.refusedCount === undefined ? (
           <SearchBox value={state.search} onChange={state.setSearch} placeholder={t('search')} />
         ) : (
-          <Notice tone="danger" message={t('grid.refused', { count: state.refusedCount })} action={{ label: t('grid.showAll'), onPress: state.showAll }} />
+          <Notice
+            tone="danger"
+            message={t('grid.refused', { count: state.refusedCount })}
+            action={{ label: t('grid.showAll'), onPress: state.showAll }}
+          />
         )}
         <Row align="flex-end">
-          <AppText variant="caption" color="secondary" grow>{t('grid.hint')}</AppText>
+          <AppText variant="caption" color="secondary" grow>
+            {t('grid.hint')}
+          </AppText>
           {GRID_COLUMNS.map((column) => (
-            <AppText key={column} variant="caption" weight="semibold" align="right" style={{ width: GRID_WIDTHS[column] }}>{t(`grid.column.${column}`)}</AppText>
+            <AppText
+              key={column}
+              variant="caption"
+              weight="semibold"
+              align="right"
+              style={{ width: GRID_WIDTHS[column] }}
+            >
+              {t(`grid.column.${column}`)}
+            </AppText>
           ))}
         </Row>
       </Stack>

@@ -18,8 +18,14 @@ export function SelectionBar({ selection, shown }: Pick<MyOffersState, 'selectio
   return (
     <Stack gap="xs" style={styles.bar}>
       <Row>
-        <Checkbox label={t('selection.all')} checked={count > 0 && count === shown.length} onChange={selection.setAll} />
-        <AppText variant="label" align="right" aria-live="polite" grow>{t('selection.count', { count })}</AppText>
+        <Checkbox
+          label={t('selection.all')}
+          checked={count > 0 && count === shown.length}
+          onChange={selection.setAll}
+        />
+        <AppText variant="label" align="right" aria-live="polite" grow>
+          {t('selection.count', { count })}
+        </AppText>
         <IconButton icon="close" color="secondary" label={t('selection.stop')} onPress={selection.stop} />
       </Row>
       <Row align="stretch">
@@ -41,5 +47,11 @@ export function SelectionBar({ selection, shown }: Pick<MyOffersState, 'selectio
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  bar: { paddingHorizontal: space.lg, paddingBottom: space.sm, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.panel },
+  bar: {
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
 }));

@@ -3,7 +3,13 @@ import { Badge } from '@/components/ui/Badge';
 import type { Tone } from '@/styles/theme';
 import type { OfferStanding } from '@/utils/own-offers';
 
-const TONES: Record<OfferStanding, Tone> = { live: 'success', expired: 'warning', soldOut: 'danger', paused: 'neutral', draft: 'info' };
+const TONES: Record<OfferStanding, Tone> = {
+  live: 'success',
+  expired: 'warning',
+  soldOut: 'danger',
+  paused: 'neutral',
+  draft: 'info',
+};
 
 export function StandingBadge({ standing }: { standing: OfferStanding }) {
   const { t } = useTranslation('offers');

@@ -21,11 +21,13 @@ export function useChangeText({ fields, currency }: ImportChange) {
   function valueText(column: ImportColumn, value: FieldChange['to'], valueCurrency: string): string {
     if (value === null) return '';
     if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
-    if (typeof value === 'number') return column === 'pricePerPackage' ? formatMoney(value, valueCurrency) : formatNumber(value, 3);
+    if (typeof value === 'number')
+      return column === 'pricePerPackage' ? formatMoney(value, valueCurrency) : formatNumber(value, 3);
     if (column === 'product') return productName(value);
     if (column === 'origin') return countryName(value);
     return column === 'validUntil' ? formatDateTime(value) : value;
   }
 
-  return ({ column, from, to }: FieldChange) => [valueText(column, from, currencyBefore), valueText(column, to, currency)].filter(Boolean).join(' → ');
+  return ({ column, from, to }: FieldChange) =>
+    [valueText(column, from, currencyBefore), valueText(column, to, currency)].filter(Boolean).join(' → ');
 }

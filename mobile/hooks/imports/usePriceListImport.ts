@@ -20,7 +20,10 @@ export function usePriceListImport() {
   const { t } = useTranslation('imports');
   const [preview, setPreview] = useState<ImportPreview>();
   const [failure, setFailure] = useState<string>();
-  const reportFailure = { onMutate: () => setFailure(undefined), onError: (error: unknown) => setFailure(errorMessage(error)) };
+  const reportFailure = {
+    onMutate: () => setFailure(undefined),
+    onError: (error: unknown) => setFailure(errorMessage(error)),
+  };
 
   const checking = useMutation({
     ...reportFailure,
@@ -33,7 +36,8 @@ export function usePriceListImport() {
 
   const writing = useMutation({
     ...reportFailure,
-    mutationFn: ({ file, restock, result }: ImportPreview) => importPriceList(file, { restock, skipInvalid: result.errors.length > 0 }),
+    mutationFn: ({ file, restock, result }: ImportPreview) =>
+      importPriceList(file, { restock, skipInvalid: result.errors.length > 0 }),
     onSuccess: (result, agreed) => {
       if (!result.written) {
         setPreview({ ...agreed, result });

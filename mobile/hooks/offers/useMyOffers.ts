@@ -28,7 +28,9 @@ export function useMyOffers() {
       standing,
       setStanding,
       total: found.length,
-      counts: groups.filter(({ name, offers }) => offers.length > 0 || name === standing).map(({ name, offers }) => ({ name, count: offers.length })),
+      counts: groups
+        .filter(({ name, offers }) => offers.length > 0 || name === standing)
+        .map(({ name, offers }) => ({ name, count: offers.length })),
     },
     selection: {
       ids: selectedIds,

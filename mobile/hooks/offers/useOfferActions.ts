@@ -43,9 +43,14 @@ export function useOfferActions() {
 
   return {
     running: change.isPending ? change.variables.action : undefined,
-    apply: (action: BulkAction, offers: OwnOffer[], onSuccess?: () => void) => change.mutate({ action, offers }, { onSuccess }),
+    apply: (action: BulkAction, offers: OwnOffer[], onSuccess?: () => void) =>
+      change.mutate({ action, offers }, { onSuccess }),
     async remove(offer: OwnOffer, name: string) {
-      const question = { title: t('remove.title'), message: t('remove.message', { name }), confirmLabel: t('common:actions.delete') };
+      const question = {
+        title: t('remove.title'),
+        message: t('remove.message', { name }),
+        confirmLabel: t('common:actions.delete'),
+      };
       if (await confirm({ ...question, danger: true })) removal.mutate(offer);
     },
   };

@@ -8,7 +8,8 @@ export function useOfferLabels() {
   const { t } = useTranslation('offers');
   const productName = useProductName();
   return {
-    titleOf: ({ productId, variety }: Pick<OwnOffer, 'productId' | 'variety'>) => `${productName(productId)} ${variety}`.trim(),
+    titleOf: ({ productId, variety }: Pick<OwnOffer, 'productId' | 'variety'>) =>
+      `${productName(productId)} ${variety}`.trim(),
     detailsOf: (offer: OwnOffer) =>
       [
         offer.origin,

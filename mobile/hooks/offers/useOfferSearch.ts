@@ -13,7 +13,9 @@ export function useOfferSearch(offers: OwnOffer[] | undefined) {
   const productName = useProductName();
 
   const index = useMemo(() => {
-    const spellings = new Map([...products.values()].map((product) => [product.id, fold(spellingsOf(product).join(' '))]));
+    const spellings = new Map(
+      [...products.values()].map((product) => [product.id, fold(spellingsOf(product).join(' '))]),
+    );
     return (offers ?? [])
       .map((offer) => {
         const details = fold([offer.variety, offer.caliber, offer.packaging, offer.origin, offer.sku].join(' '));

@@ -17,7 +17,8 @@ import { refetchOwnOffers, rememberOwnOffers, useOwnOffers } from './useOwnOffer
 
 const NAMED_JUMPS = 5;
 
-const jumps = ({ pricePerPackage: before }: OwnOffer, after?: number | null) => !!before && !!after && isPriceJump(before, after);
+const jumps = ({ pricePerPackage: before }: OwnOffer, after?: number | null) =>
+  !!before && !!after && isPriceJump(before, after);
 
 export function useQuickEdit() {
   const { t } = useTranslation(['offers', 'common']);
@@ -41,7 +42,11 @@ export function useQuickEdit() {
   const confirmJumps = (offers: OwnOffer[]) =>
     confirm({
       title: t('grid.jumpsTitle'),
-      message: t('grid.jumps', { count: offers.length, percent: PRICE_JUMP_PERCENT, names: offers.slice(0, NAMED_JUMPS).map(titleOf).join(', ') + (offers.length > NAMED_JUMPS ? '…' : '') }),
+      message: t('grid.jumps', {
+        count: offers.length,
+        percent: PRICE_JUMP_PERCENT,
+        names: offers.slice(0, NAMED_JUMPS).map(titleOf).join(', ') + (offers.length > NAMED_JUMPS ? '…' : ''),
+      }),
       confirmLabel: t('common:actions.save'),
       cancelLabel: t('common:discard.cancel'),
     });
@@ -55,10 +60,16 @@ export function useQuickEdit() {
     });
     const invalid = rows.filter(({ issues }) => Object.keys(issues).length > 0);
     if (invalid.length > 0) return refuse(new Map(invalid.map(({ offer, issues }) => [offer.id, issues])));
-    const jumping = rows.filter(({ offer, changes }) => jumps(offer, changes.pricePerPackage)).map(({ offer }) => offer);
+    const jumping = rows
+      .filter(({ offer, changes }) => jumps(offer, changes.pricePerPackage))
+      .map(({ offer }) => offer);
     if (jumping.length > 0 && !(await confirmJumps(jumping))) return;
 
-    const edits = rows.map(({ offer, changes }) => ({ id: offer.id, ...changes, renew: standingOf(offer, Date.now()) === 'expired' }));
+    const edits = rows.map(({ offer, changes }) => ({
+      id: offer.id,
+      ...changes,
+      renew: standingOf(offer, Date.now()) === 'expired',
+    }));
     setSaving(true);
     try {
       if (edits.length > 0) rememberOwnOffers(await changeOffers(edits));
@@ -66,7 +77,10 @@ export function useQuickEdit() {
       setRefusedIds(undefined);
       showToast(t('grid.saved', { count: edits.length }));
     } catch (error) {
-      const issues = issuesByOffer(error instanceof ApiError ? error.fieldIssues : {}, edits.map(({ id }) => id));
+      const issues = issuesByOffer(
+        error instanceof ApiError ? error.fieldIssues : {},
+        edits.map(({ id }) => id),
+      );
       if (issues.size > 0) refuse(issues);
       else setFailure(errorMessage(error));
       if (error instanceof ApiError && error.status !== 0) void refetchOwnOffers();
@@ -76,5 +90,16 @@ export function useQuickEdit() {
   }
 
   const shown = useMemo(() => (refusedIds ? found.filter(({ id }) => refusedIds.has(id)) : found), [found, refusedIds]);
-  return { query, grid, shown, search, setSearch, refusedCount: refusedIds?.size, showAll: () => setRefusedIds(undefined), save, saving, failure };
+  return {
+    query,
+    grid,
+    shown,
+    search,
+    setSearch,
+    refusedCount: refusedIds?.size,
+    showAll: () => setRefusedIds(undefined),
+    save,
+    saving,
+    failure,
+  };
 }

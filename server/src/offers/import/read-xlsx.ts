@@ -2,16 +2,7 @@ import { MAX_IMPORT_BYTES } from '@fruit/domain/imports/columns';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { Refusal } from '../../platform/refusals';
-import {
-  cellText,
-  isFilled,
-  MAX_COLUMNS,
-  tidy,
-  tooLarge,
-  wrongFileType,
-  type Cell,
-  type Sheet,
-} from './table';
+import { cellText, isFilled, MAX_COLUMNS, tidy, tooLarge, wrongFileType, type Cell, type Sheet } from './table';
 
 /** The markup around a cell weighs several times its text: 10,000 rows of 13 columns come to about 6 MB. */
 const MAX_MARKUP_BYTES = 4 * MAX_IMPORT_BYTES;

@@ -42,5 +42,5 @@ export const offers: Migration = ({ text }) => [
     net_weight_grams bigint not null,
     currency ${text} not null,
     primary key (offer_id, offer_version)
-  )`
+  )`,
 ];
