@@ -1,12 +1,13 @@
 import { sideOf, type Side } from '@fruit/domain/accounts/roles';
 import type { OrderFilters } from '@fruit/domain/orders/history';
+import { AWAITING } from '@fruit/domain/orders/history-agenda';
 import type { Order } from '@fruit/domain/orders/schema';
 import { isOpen } from '@fruit/domain/orders/status';
 import type { Page } from '@fruit/domain/paging';
 import type { InfiniteData } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { useSession } from '@/stores/session';
-import { getOrder, listOpenOrders } from './orders';
+import { getOrder, listOrders } from './orders';
 import { queryClient } from './query-client';
 import { realtime } from './realtime';
 
@@ -20,44 +21,63 @@ export const orderKeys = {
   open: (side: Side) => [...ALL, 'open', side],
   choices: (side: Side) => [...ALL, 'choices', side],
   latest: (filters: OrderFilters) => [...ALL, 'latest', filters],
-  finished: (filters: OrderFilters) => [...PAGES, filters],
+  pages: (filters: OrderFilters) => [...PAGES, filters],
   summary: (filters: OrderFilters) => [...HISTORY, 'summary', filters],
   received: (productId: string) => [...HISTORY, 'received', productId],
 };
 
 const MAX_SINGLE_READS = 10;
+/** Orders that nobody finishes pile up for years, and a phone cannot load them all. */
+export const MAX_OPEN_ORDERS = 500;
+
+interface OpenOrders {
+  orders: Order[];
+  /** There are older ones, which only a search or a filter finds. */
+  isCapped: boolean;
+}
 
 /** An order's history only grows, so its length is the order's version. */
 const newerOf = (known: Order | undefined, order: Order) =>
   known && known.history.length > order.history.length ? known : order;
 
-function withOrder(openOrders: Order[], order: Order): Order[] {
+function withOrder({ orders, isCapped }: OpenOrders, order: Order): OpenOrders {
   const newest = newerOf(
-    openOrders.find(({ id }) => id === order.id),
+    orders.find(({ id }) => id === order.id),
     order,
   );
-  const others = openOrders.filter(({ id }) => id !== order.id);
-  return isOpen(newest.status) ? [...others, newest] : others;
+  const others = orders.filter(({ id }) => id !== order.id);
+  return { orders: isOpen(newest.status) ? [...others, newest] : others, isCapped };
+}
+
+async function readOpenOrders(side: Side): Promise<OpenOrders> {
+  const latest = await listOrders({ side, tab: 'open', limit: MAX_OPEN_ORDERS });
+  if (latest.nextCursor === null) return { orders: latest.items, isCapped: false };
+  const awaitingMe = await listOrders({ side, status: AWAITING[side], limit: MAX_OPEN_ORDERS });
+  return awaitingMe.items.reduce(withOrder, { orders: latest.items, isCapped: true });
 }
 
 const loadsUnderWay = new Set<{ side: Side; missed: Order[] }>();
 
 /** Replays what changed while the list was on its way. */
-export async function loadOpenOrders(side: Side): Promise<Order[]> {
+export async function loadOpenOrders(side: Side): Promise<OpenOrders> {
   const load = { side, missed: [] as Order[] };
   loadsUnderWay.add(load);
-  const orders = await listOpenOrders(side).finally(() => loadsUnderWay.delete(load));
-  return load.missed.reduce(withOrder, orders);
+  const list = await readOpenOrders(side).finally(() => loadsUnderWay.delete(load));
+  return load.missed.reduce(withOrder, list);
 }
+
+/** Answers can arrive out of order. */
+export const unlessOvertaken = (order: Order): Order =>
+  newerOf(queryClient.getQueryData<Order>(orderKeys.one(order.id)), order);
 
 /** Shows a new or changed order on every screen. */
 export function applyOrder(answer: Order): void {
   const { company } = useSession.getState();
   if (!company) return;
   const side = sideOf(answer, company.id);
-  const order = newerOf(queryClient.getQueryData<Order>(orderKeys.one(answer.id)), answer);
+  const order = unlessOvertaken(answer);
   queryClient.setQueryData(orderKeys.one(order.id), order);
-  queryClient.setQueryData<Order[]>(orderKeys.open(side), (orders) => orders && withOrder(orders, order));
+  queryClient.setQueryData<OpenOrders>(orderKeys.open(side), (list) => list && withOrder(list, order));
   for (const load of loadsUnderWay) if (load.side === side) load.missed.push(order);
   if (!isOpen(order.status)) void queryClient.invalidateQueries({ queryKey: HISTORY });
 }

@@ -8,8 +8,6 @@ import { http } from './http';
 export const listOrders = (query: OrderFilters & { cursor?: string; limit: number }, signal?: AbortSignal) =>
   http.get<Page<Order>>('/orders', { query, signal });
 
-export const listOpenOrders = (side: Side) => http.all<Order>('/orders', { query: { side, tab: 'open' } });
-
 export const getOrder = (id: string) => http.get<Order>(`/orders/${encodeURIComponent(id)}`);
 
 export const getOrderSummary = (query: OrderFilters, signal?: AbortSignal) =>

@@ -7,9 +7,10 @@ export type AgendaGroup = (typeof AGENDA_GROUPS)[number];
 
 type Dated = Pick<Order, 'id' | 'status' | 'deliveryDate'>;
 
-/** The other side can do nothing more until this one answers. */
-export const awaits = (side: Side, { status }: Dated): boolean =>
-  status === (side === 'buyer' ? 'delivered' : 'placed');
+/** The status in which the other side can do nothing more until this one answers. */
+export const AWAITING = { buyer: 'delivered', supplier: 'placed' } as const;
+
+export const awaits = (side: Side, { status }: Dated): boolean => status === AWAITING[side];
 
 export const isOverdue = ({ status, deliveryDate }: Dated, today: string): boolean =>
   (status === 'placed' || status === 'confirmed') && deliveryDate < today;

@@ -19,7 +19,6 @@ const endsOrder = (step: OrderStep) => TRANSITIONS[step].releasesStock;
 export function StepButtons({ order, offered, steps, compact }: StepButtonsProps) {
   const { t } = useTranslation('orders');
   const online = useOnline();
-  const busy = steps.busyId === order.id;
   const forward = compact && order.status === 'confirmed' ? 'outline' : 'primary';
   return (
     <Row align="stretch" grow={compact}>
@@ -30,8 +29,8 @@ export function StepButtons({ order, offered, steps, compact }: StepButtonsProps
           flex={endsOrder(step) ? 1 : 2}
           variant={endsOrder(step) ? 'dangerOutline' : forward}
           label={t(`step.${step}.button`)}
-          busy={busy && step === 'confirmed'}
-          disabled={!online || busy}
+          busy={step === 'confirmed' && steps.confirmingId === order.id}
+          disabled={!online || steps.confirmingId !== undefined}
           onPress={() => steps.start(order, step)}
         />
       ))}

@@ -14,7 +14,7 @@ const PAGE_SIZE = 50;
 export function useFinishedOrders(filters: SideFilters) {
   const { kept } = useKept();
   const list = usePagedQuery(
-    orderKeys.finished(filters),
+    orderKeys.pages(filters),
     (cursor, signal) => listOrders({ ...filters, cursor, limit: PAGE_SIZE }, signal),
     { keepPrevious: true },
   );

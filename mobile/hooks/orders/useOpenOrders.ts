@@ -7,7 +7,7 @@ import { keepList } from '@/stores/orders';
 import { useKept } from './useKept';
 import { useToday } from './useToday';
 
-/** All of one side's open orders, live, or the device's copy until the server answers. */
+/** One side's open orders, live, or the device's copy until the server answers. */
 export function useOpenOrders(side: Side) {
   const today = useToday();
   const { kept, restored } = useKept();
@@ -18,14 +18,15 @@ export function useOpenOrders(side: Side) {
 
   useEffect(() => {
     if (!data) return;
-    const orders = agendaOf(data, side, today).flatMap((group) => group.orders);
-    keepList(`${side}-open`, { orders, updatedAt: dataUpdatedAt, partial: false });
+    const orders = agendaOf(data.orders, side, today).flatMap((group) => group.orders);
+    keepList(`${side}-open`, { orders, updatedAt: dataUpdatedAt, partial: data.isCapped });
   }, [side, today, data, dataUpdatedAt]);
 
   const copy = data ? undefined : kept.lists[`${side}-open`];
-  const orders = data ?? copy?.orders;
+  const orders = (data ?? copy)?.orders;
   return {
     orders,
+    isCapped: data?.isCapped ?? false,
     partial: Boolean(error && copy?.partial),
     updatedAt: copy?.updatedAt ?? dataUpdatedAt,
     isLoading: !orders && (isLoading || !restored),

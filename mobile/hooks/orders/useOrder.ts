@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { findListedOrder, orderKeys, reloadOrder } from '@/services/live-orders';
+import { findListedOrder, orderKeys, unlessOvertaken } from '@/services/live-orders';
+import { getOrder } from '@/services/orders';
 import { findKeptOrder, keepViewed } from '@/stores/orders';
 import { useKept } from './useKept';
 
@@ -9,7 +10,7 @@ export function useOrder(id: string | undefined) {
   const { kept, restored } = useKept();
   const { data, dataUpdatedAt, isLoading, error, refetch } = useQuery({
     queryKey: orderKeys.one(id ?? ''),
-    queryFn: () => reloadOrder(id ?? ''),
+    queryFn: () => getOrder(id ?? '').then(unlessOvertaken),
     enabled: Boolean(id),
   });
   const listed = useMemo(() => (id ? findListedOrder(id) : undefined), [id]);

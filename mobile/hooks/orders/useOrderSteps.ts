@@ -1,7 +1,7 @@
 import type { StatusChange } from '@fruit/domain/orders/input';
 import type { Order } from '@fruit/domain/orders/schema';
 import type { OrderStep } from '@fruit/domain/orders/status';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { i18n } from '@/locales/i18n';
 import { failedWith } from '@/services/api-error';
@@ -11,7 +11,7 @@ import { showToast } from '@/stores/toast';
 
 export type OrderSteps = ReturnType<typeof useOrderSteps>;
 
-const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_MS = 400;
 
 export async function takeStep({ id, number }: Order, change: StatusChange): Promise<void> {
   try {
@@ -29,21 +29,18 @@ export async function takeStep({ id, number }: Order, change: StatusChange): Pro
 /** Confirming takes one tap. Every other step is asked about first, in `StepDialog`. */
 export function useOrderSteps() {
   const [asked, setAsked] = useState<{ order: Order; step: Exclude<OrderStep, 'confirmed'> }>();
-  const confirmation = useAction((order: Order) => takeStep(order, { status: 'confirmed' }));
-  const confirmedAt = useRef(0);
-
-  function start(order: Order, step: OrderStep) {
-    // A confirmed order leaves its place, so the second tap of a double tap would land on the next one.
-    if (Date.now() - confirmedAt.current < DOUBLE_TAP_MS) return;
-    if (step !== 'confirmed') return setAsked({ order, step });
-    confirmedAt.current = Date.now();
-    confirmation.mutate(order);
-  }
-
+  // A confirmed order leaves its place, so the second tap of a double tap would confirm the next one.
+  const confirmation = useAction((order: Order) =>
+    Promise.all([
+      takeStep(order, { status: 'confirmed' }),
+      new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
+    ]),
+  );
   return {
-    start,
+    start: (order: Order, step: OrderStep) =>
+      step === 'confirmed' ? confirmation.mutate(order) : setAsked({ order, step }),
     asked,
     dismiss: () => setAsked(undefined),
-    busyId: confirmation.isPending ? confirmation.variables.id : undefined,
+    confirmingId: confirmation.isPending ? confirmation.variables.id : undefined,
   };
 }

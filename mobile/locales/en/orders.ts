@@ -16,6 +16,7 @@ export default {
   deliveryDate: 'Delivery date',
   finalTotal: 'Final total',
   overdue: 'Overdue',
+  olderHidden: 'Older open orders are not shown. Search or filter to find them.',
   partialCopy: 'Only the orders last loaded are on this device. Connect to see the rest.',
   status: {
     placed: 'Placed',

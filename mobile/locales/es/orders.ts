@@ -18,6 +18,7 @@ export default {
   deliveryDate: 'Fecha de entrega',
   finalTotal: 'Total final',
   overdue: 'Con retraso',
+  olderHidden: 'No se muestran los pedidos abiertos más antiguos. Busque o filtre para encontrarlos.',
   partialCopy: 'En este dispositivo solo están los últimos pedidos cargados. Conéctese para ver los demás.',
   status: {
     placed: 'Realizado',
@@ -178,7 +179,7 @@ export default {
     later: 'Más adelante…',
     otherDay: 'Día de entrega',
     reference: 'Su referencia',
-    referenceHint: 'Por ejemplo, su número de compra',
+    referenceHint: 'P. ej., su n.º de compra',
     note: 'Nota para el proveedor',
     total: 'Total',
     confirm: 'Confirmar pedido',

@@ -18,6 +18,7 @@ export default {
   deliveryDate: 'Date de livraison',
   finalTotal: 'Total final',
   overdue: 'En retard',
+  olderHidden: 'Les commandes en cours plus anciennes ne sont pas affichées. Cherchez ou filtrez pour les trouver.',
   partialCopy: 'Seules les dernières commandes chargées sont sur cet appareil. Connectez-vous pour voir les autres.',
   status: {
     placed: 'Passée',
@@ -178,7 +179,7 @@ export default {
     later: 'Plus tard…',
     otherDay: 'Jour de livraison',
     reference: 'Votre référence',
-    referenceHint: 'Un numéro de bon de commande, par exemple',
+    referenceHint: 'Ex. n° de bon de commande',
     note: 'Note au fournisseur',
     total: 'Total',
     confirm: 'Commander',

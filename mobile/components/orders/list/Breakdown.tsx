@@ -18,11 +18,12 @@ import { formatDate } from '@/utils/dates';
 import { formatMoney, formatNumber, formatUnitPrice, formatWeight } from '@/utils/numbers';
 
 const MONTHS_CHARTED = 12;
+const WHOLE_KILOS_FROM = 10_000;
 
 /** "1,200 kg · €1.20/kg on average". */
 export const volumeText = ({ netWeightKg, averagePricePerKg, currency }: OrderFigures): string =>
   dotted(
-    formatWeight(netWeightKg),
+    formatWeight(netWeightKg < WHOLE_KILOS_FROM ? netWeightKg : Math.round(netWeightKg)),
     averagePricePerKg !== null &&
       i18n.t('orders:figures.average', { price: formatUnitPrice(averagePricePerKg, currency, 'kg') }),
   );

@@ -37,7 +37,7 @@ export function FinishedOrders({ state }: { state: OrderFilterState }) {
       state={state}
       query={query}
       groups={groups}
-      figures={summary && <HistoryFigures summary={summary} isBehind={summaryIsBehind} onNarrow={state.narrow} />}
+      lead={summary && <HistoryFigures summary={summary} isBehind={summaryIsBehind} onNarrow={state.narrow} />}
       empty={{ icon: 'history', title: t('empty.finished'), message: t('empty.finishedHint') }}
     />
   );

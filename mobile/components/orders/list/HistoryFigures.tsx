@@ -18,22 +18,32 @@ interface HistoryFiguresProps {
   onNarrow: (narrowing: Narrowing) => void;
 }
 
-function CurrencyTotal({ total, isOpen, onPress }: { total: OrderFigures; isOpen: boolean; onPress: () => void }) {
+interface CurrencyTotalProps {
+  total: OrderFigures;
+  /** The currency of most orders has the large figure. */
+  isMain: boolean;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+function CurrencyTotal({ total, isMain, isOpen, onPress }: CurrencyTotalProps) {
   const { t } = useTranslation('orders');
   const styles = useStyles();
+  const count = t('finishedOrders', { count: total.orders });
   return (
     <Touchable testID="order-totals" aria-expanded={isOpen} onPress={onPress} style={styles.total}>
       <Row>
         <Stack gap="none" grow>
-          <AppText variant="caption" color="secondary">
-            {dotted(t(`figures.${total.side}`), t('finishedOrders', { count: total.orders }))}
-          </AppText>
-          <AppText variant="title" figures>
+          {isMain && (
+            <AppText variant="caption" color="secondary">
+              {dotted(t(`figures.${total.side}`), count)}
+            </AppText>
+          )}
+          <AppText variant={isMain ? 'title' : 'strong'} figures>
             {formatMoney(total.amount, total.currency)}
+            {!isMain && <AppText variant="caption" color="secondary">{`  ${count}`}</AppText>}
           </AppText>
-          <AppText variant="small" figures>
-            {volumeText(total)}
-          </AppText>
+          <AppText variant={isMain ? 'small' : 'caption'}>{volumeText(total)}</AppText>
         </Stack>
         <Stack gap="none" align="center">
           <Icon name={isOpen ? 'expand-less' : 'bar-chart'} size={24} />
@@ -56,12 +66,13 @@ export function HistoryFigures({ summary, isBehind, onNarrow }: HistoryFiguresPr
   };
   return [...summary.totals]
     .sort((a, b) => b.orders - a.orders)
-    .map((total) => {
+    .map((total, position) => {
       const isOpen = total.currency === openCurrency;
       return (
         <Stack key={total.currency} gap="lg" aria-busy={isBehind} style={isBehind && styles.behind}>
           <CurrencyTotal
             total={total}
+            isMain={position === 0}
             isOpen={isOpen}
             onPress={() => setOpenCurrency(isOpen ? undefined : total.currency)}
           />
@@ -72,6 +83,11 @@ export function HistoryFigures({ summary, isBehind, onNarrow }: HistoryFiguresPr
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  total: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.accentTint },
+  total: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.accentTint,
+  },
   behind: { opacity: 0.4 },
 }));

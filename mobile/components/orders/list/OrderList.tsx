@@ -33,7 +33,8 @@ interface OrderListProps {
   /** For when no filter is set. */
   empty: EmptyStateProps;
   steps?: OrderSteps;
-  figures?: ReactNode;
+  /** Between the filters and the first order. */
+  lead?: ReactNode;
 }
 
 function GroupHeading({ title, subtotals }: Omit<Heading, 'key'>) {
@@ -53,7 +54,7 @@ function GroupHeading({ title, subtotals }: Omit<Heading, 'key'>) {
   );
 }
 
-export function OrderList({ state, query, groups, empty, steps, figures }: OrderListProps) {
+export function OrderList({ state, query, groups, empty, steps, lead }: OrderListProps) {
   const { t } = useTranslation('orders');
   const columns = useIsWide() ? 2 : 1;
   const list = useRef<FlashListRef<ListRow>>(null);
@@ -84,7 +85,7 @@ export function OrderList({ state, query, groups, empty, steps, figures }: Order
       header={
         <>
           <OrderFinder state={state} />
-          {figures}
+          {lead}
         </>
       }
       footer={query.partial && <Notice tone="neutral" icon="cloud-off" message={t('partialCopy')} />}

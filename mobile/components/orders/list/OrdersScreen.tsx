@@ -30,7 +30,7 @@ export function OrdersScreen({ side }: { side: Side }) {
           onChange={state.showTab}
         />
       </View>
-      {tab === 'open' ? <OpenOrders state={state} query={open} /> : <FinishedOrders state={state} />}
+      {tab === 'open' ? <OpenOrders state={state} open={open} /> : <FinishedOrders state={state} />}
     </Screen>
   );
 }
