@@ -11,7 +11,10 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
-      { extends: true, test: { name: 'server', include: ['server/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'server', include: ['server/**/*.test.ts'], globalSetup: 'scripts/build-before-tests.mjs' },
+      },
       { extends: true, test: { name: 'sync', include: ['e2e/sync/*.test.ts'] } },
     ],
   },

@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import { buildServer } from './lib/build.mjs';
 import { ensureInstalled } from './lib/install.mjs';
 import { main, root, runTool } from './lib/run.mjs';
 
@@ -11,9 +10,6 @@ await main(async (paths) => {
   const appPaths = paths.filter(isInApp).map((path) => path.slice('mobile/'.length));
   const otherPaths = paths.filter((path) => !isInApp(path));
 
-  if (paths.length === 0 || otherPaths.length > 0) {
-    await buildServer();
-    await runTool('vitest', ['run', ...otherPaths]);
-  }
+  if (paths.length === 0 || otherPaths.length > 0) await runTool('vitest', ['run', ...otherPaths]);
   if (paths.length === 0 || appPaths.length > 0) await runTool('jest', appPaths, { cwd: join(root, 'mobile') });
 });

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import type { FastifyInstance } from 'fastify';
 import type { RunningServer } from '../app';
 import { readConfig, type Config } from '../platform/config';
 
@@ -17,6 +18,13 @@ function greeting(url: string, { demo, smtp, dataDir = '', databaseUrl, webDir }
   }
   if (!webDir) lines.push('The web app is not built, so only the API is served. Run npm run build.');
   return lines.join('\n');
+}
+
+/** A connection that is busy when shutdown begins would otherwise idle for over a minute after its answer. */
+function endConnectionsOnClose(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 }
 
 function closeOnSignals(server: RunningServer): void {
@@ -39,7 +47,7 @@ export async function serve({ demo }: { demo: boolean }): Promise<void> {
   const config = readConfig(process.env, { demo, webDir: existsSync(WEB_DIR) ? WEB_DIR : undefined });
   // Loaded late, so that --help and a wrong setting are answered at once.
   const { startServer } = await import('../app');
-  const server = await startServer(config);
+  const server = await startServer(config, { instrument: endConnectionsOnClose });
   closeOnSignals(server);
   console.log(greeting(server.url, config));
   // Tells a parent with a message channel, such as `npm run mobile`, that requests are taken.

@@ -1,7 +1,7 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { createPeerAdapter } from './connect-peers';
 import type { Database, Tables } from './types';
 
 const POOL_SIZE = 16;
@@ -9,8 +9,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 const SCHEMA_LOCK = 7_041_987;
 const MAX_NAMED_STATEMENTS = 500;
 const MAX_NAMED_PARAMETERS = 64;
-// The adapter loses payloads just under NOTIFY's 8,000 bytes.
-const NOTIFY_PAYLOAD_BYTES = 7000;
+const KEEP_ALIVE_MS = 10_000;
 
 // `pg` gives 64-bit integers and sums as strings. Ours stay within a number's exact range.
 const types = new pg.TypeOverrides();
@@ -49,13 +48,21 @@ function classify(error: unknown): ReturnType<Database['classify']> {
   if (code === '23505') return 'duplicate';
   if (code === '40P01') return 'deadlock';
   const isConnectionLost =
-    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
+    /^(08|53|57P|ECONN|EPIPE|EHOSTUNREACH|ENETUNREACH|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
     /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/.test(error.message);
   return isConnectionLost ? 'unavailable' : undefined;
 }
 
 export function connectPostgres(connectionString: string, log: Pick<FastifyBaseLogger, 'warn'>): Database {
-  const pool = new pg.Pool({ connectionString, types, max: POOL_SIZE, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Without it, a listening connection never learns that its server has vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+  });
   const noteLostConnection = (error: Error) => log.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', noteLostConnection);
   pool.on('connect', (client) => client.on('error', noteLostConnection));
@@ -68,6 +75,12 @@ export function connectPostgres(connectionString: string, log: Pick<FastifyBaseL
       await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(transaction);
     },
     classify,
-    joinProcesses: (onGap) => createAdapter(pool, { payloadThreshold: NOTIFY_PAYLOAD_BYTES, errorHandler: onGap }),
+    joinProcesses: (onGap) =>
+      createPeerAdapter({
+        pool,
+        onGap,
+        onConnectionError: noteLostConnection,
+        isConnectionLost: (error) => classify(error) === 'unavailable',
+      }),
   };
 }

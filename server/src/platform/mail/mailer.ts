@@ -19,10 +19,17 @@ export interface Mailer {
   queue(tx: Tx, mails: Mail[]): Promise<void>;
 }
 
-export function createMailer({ config, db, clock, jobs, log }: Pick<Services, 'config' | 'db' | 'clock' | 'jobs' | 'log'>): Mailer {
+export function createMailer({
+  config,
+  db,
+  clock,
+  jobs,
+  log,
+}: Pick<Services, 'config' | 'db' | 'clock' | 'jobs' | 'log'>): Mailer {
   const send = createMailTransport(config);
 
-  async function deliver({ id, attempts, recipient, subject, body }: QueuedMailRow): Promise<void> {
+  /** False if the mail server did not take it. */
+  async function deliver({ id, attempts, recipient, subject, body }: QueuedMailRow): Promise<boolean> {
     // Scheduling the next try first both claims the mail from other processes and survives a crash.
     const claimed = await db
       .updateTable('queued_mail')
@@ -31,15 +38,16 @@ export function createMailer({ config, db, clock, jobs, log }: Pick<Services, 'c
       .where('attempts', '=', attempts)
       .returning('id')
       .executeTakeFirst();
-    if (!claimed) return;
+    if (!claimed) return true;
     try {
       await send({ to: recipient, subject, text: body });
     } catch (error) {
       const givesUp = attempts + 1 >= MAX_ATTEMPTS;
       log.warn({ mailId: id, givesUp, reason: String(error) }, 'mail not sent');
-      if (!givesUp) return;
+      if (!givesUp) return false;
     }
     await db.deleteFrom('queued_mail').where('id', '=', id).execute();
+    return true;
   }
 
   jobs.every('send mail', POLL_MS, async () => {
@@ -50,7 +58,10 @@ export function createMailer({ config, db, clock, jobs, log }: Pick<Services, 'c
       .orderBy('next_attempt_at')
       .limit(MAILS_PER_POLL)
       .execute();
-    for (const few of batchesOf(due, 5)) await Promise.all(few.map(deliver));
+    for (const few of batchesOf(due, 5)) {
+      // Shutdown waits for this run, so a mail server that only times out gets no second batch.
+      if (!(await Promise.all(few.map(deliver))).includes(true)) return;
+    }
   });
 
   return {

@@ -13,7 +13,8 @@ const MAX_EVENT_BYTES = 64 * 1024;
 
 const companyRoom = (id: string) => `company:${id}`;
 const personRoom = (email: string) => `person:${email}`;
-const tokenOf = (socket: Socket): string => (typeof socket.handshake.auth.token === 'string' ? socket.handshake.auth.token : '');
+const tokenOf = (socket: Socket): string =>
+  typeof socket.handshake.auth.token === 'string' ? socket.handshake.auth.token : '';
 
 interface Dependencies {
   httpServer: HttpServer;
@@ -94,6 +95,8 @@ export function createRealtime({ httpServer, database, jobs, authenticate, toRef
     }),
     async close(): Promise<void> {
       relay.flush();
+      // Cut, not closed politely: a phone that has lost its network would hold the shutdown up for half a minute.
+      for (const socket of io.sockets.sockets.values()) socket.request.socket.destroy();
       io.engine.close();
       await io.sockets.adapter.close();
     },

@@ -1,0 +1,49 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+
+// The adapter loses payloads just under NOTIFY's 8,000 bytes.
+const NOTIFY_PAYLOAD_BYTES = 7000;
+const CHANNEL = 'socket.io#/';
+const RETRY_MS = 500;
+const MAX_TRIES = 120;
+
+interface Peers {
+  pool: pg.Pool;
+  isConnectionLost(error: unknown): boolean;
+  onConnectionError(error: Error): void;
+  /** Events from other processes may have been missed. */
+  onGap(): void;
+}
+
+/**
+ * Socket.IO's PostgreSQL adapter, made to survive an outage. Left alone it drops an event that it cannot send, never
+ * gives a dead listening connection back to the pool, and does not say when it was not listening.
+ */
+export function createPeerAdapter({ pool, isConnectionLost, onConnectionError, onGap }: Peers) {
+  async function query(text: string, values?: unknown[], tries = 1): Promise<pg.QueryResult> {
+    try {
+      return await pool.query(text, values);
+    } catch (error) {
+      if (tries >= MAX_TRIES || !isConnectionLost(error)) throw error;
+      await pause(RETRY_MS, undefined, { ref: false });
+      return query(text, values, tries + 1);
+    }
+  }
+
+  async function connectListener() {
+    const listener = new pg.Client(pool.options).on('error', onConnectionError);
+    await listener.connect();
+    await listener.query(`listen "${CHANNEL}"`);
+    if (pool.ending) {
+      // The adapter would answer a failure by connecting again, so after shutdown it gets no answer.
+      await listener.end();
+      return new Promise(() => undefined);
+    }
+    onGap();
+    return Object.assign(listener, { release: () => void listener.end() });
+  }
+
+  const poolForAdapter = { query, connect: connectListener } as unknown as pg.Pool;
+  return createAdapter(poolForAdapter, { payloadThreshold: NOTIFY_PAYLOAD_BYTES, errorHandler: onGap });
+}
