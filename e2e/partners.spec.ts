@@ -215,3 +215,14 @@ test('a partner’s page adds up the trade, and leads to that partner’s offers
     .click();
   await expect(page.getByTestId('order-card').filter({ visible: true })).toHaveCount(2);
 });
+
+test('signing in without the mailed link still opens the invitation', async ({ server, open }) => {
+  const { buyer } = await linkedPair(server);
+  const inviter = await newBuyer(server, { name: 'Primeurs Réunis' });
+  await inviter.post('/partner-invitations', { emails: [buyer.email], as: 'supplier' });
+  const page = await open(server);
+  await signInOnScreen(page, server, buyer.email);
+  await expect(cards(page)).toContainText([/Primeurs Réunis.*Invites you to supply them/]);
+  await press(page, 'Accept');
+  await expect(page).toHaveURL(/\/supplier\/home$/);
+});

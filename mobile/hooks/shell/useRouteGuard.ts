@@ -25,9 +25,9 @@ function entryOf(stage: 'signedOut' | 'newcomer'): string {
   return useSession.getState().invites.length > 0 ? '/join' : '/setup';
 }
 
-function enter(justSetUp: boolean): void {
+function enter(): void {
   const { side, pendingPath, partnerInvitations } = useSession.getState();
-  const wanted = pendingPath ?? (justSetUp && partnerInvitations.length > 0 ? '/partners' : null);
+  const wanted = pendingPath ?? (partnerInvitations.length > 0 ? '/partners' : null);
   const isTab = wanted !== null && /^\/(buyer|supplier)\//.test(wanted);
   setPendingPath(null);
   startOverAt(isTab ? wanted : HOME_OF[side]);
@@ -55,7 +55,7 @@ export function useRouteGuard(): void {
       redirectedFor.current = stage;
       // The screen that was open when a session ended is not a link to follow: another person may sign in next.
       if (stageNeededBy(routeName) === 'member' && routeName !== '' && !wasInside.current) setPendingPath(href);
-      if (stage === 'member') enter(routeName === '(auth)/setup');
+      if (stage === 'member') enter();
       else startOverAt(entryOf(stage));
     }
   }, [stage, routeName, href, sessionHolds]);
