@@ -1,29 +1,6 @@
-import type { Page } from '@playwright/test';
-import {
-  inDays,
-  link,
-  linkedPair,
-  moveOrder,
-  newBuyer,
-  newColleague,
-  newSupplier,
-  placeOrder,
-  publishOffer,
-} from './support/actors';
+import { link, linkedPair, newBuyer, newColleague, placeOrder, publishOffer } from './support/actors';
+import { cards, confirmButton, detail, ordersOf, quantity, sheetOf } from './support/order-screens';
 import { expect, openTab, press, shown, test } from './support/test';
-
-const cards = (page: Page) => page.getByTestId('order-card').filter({ visible: true });
-const quantity = (page: Page) => page.getByLabel('Quantity', { exact: true });
-const confirmButton = (page: Page) => page.getByRole('button', { name: 'Confirm order' });
-const detail = (page: Page) => page.getByTestId('order-detail').filter({ visible: true });
-const sheetOf = (offer) => `/orders/new?offerId=${offer.id}`;
-const ordersOf = async (actor) => (await actor.get('/orders')).items;
-
-async function finish({ buyer, supplier }, order, reception = {}) {
-  await moveOrder(supplier, order, 'confirmed');
-  await moveOrder(supplier, order, 'delivered');
-  return moveOrder(buyer, order, 'finished', reception);
-}
 
 test('Acceptance check 4: Order limit', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
@@ -241,92 +218,6 @@ test('a delivery on 12 January is on 12 January in Santiago too', async ({ serve
   await expect(cards(page)).toContainText(['12 Jan']);
 });
 
-test('the history is searched, filtered and totalled', async ({ server, open }) => {
-  const pair = await linkedPair(server);
-  const { buyer, supplier } = pair;
-  const importer = await newSupplier(server, { name: 'Tropical Muñoz' });
-  await link(buyer, importer);
-  const oranges = await publishOffer(supplier);
-  const pineapples = await publishOffer(importer, { product: 'Pineapple', variety: 'MD2', pricePerPackage: 15 });
-  const first = await finish(pair, await placeOrder(buyer, oranges));
-  await finish({ buyer, supplier: importer }, await placeOrder(buyer, pineapples, { deliveryDate: inDays(40) }));
-  await moveOrder(buyer, await placeOrder(buyer, oranges, { packages: 5 }), 'cancelled');
-
-  const page = await open(buyer, '/buyer/orders?tab=finished');
-  const totals = page.getByTestId('order-totals');
-  await expect(cards(page)).toHaveCount(3);
-  await expect(totals).toContainText(/2 finished orders€540.00400\skg · €1.35\/kg/);
-  await expect(page.getByTestId('order-group')).toContainText(['€300.00', '€240.00']);
-
-  await page.getByRole('searchbox').fill('PINA');
-  await expect(cards(page)).toHaveText([/Tropical Muñoz/]);
-  await expect(totals).toContainText('€300.00');
-  await page.getByRole('searchbox').fill(first.number.replace('-', '').toLowerCase());
-  await expect(cards(page)).toHaveText([new RegExp(first.number)]);
-  await page.getByRole('searchbox').fill('Halles');
-  await expect(shown(page, 'No order matches.')).toBeVisible();
-  await press(page, 'Clear search and filters');
-
-  await totals.click();
-  await expect(page.getByTestId('order-chart').locator('svg')).toBeVisible();
-  await page.getByTestId('top-partners').getByText('Frutas del Sur').click();
-  await expect(cards(page)).toHaveCount(2);
-  await press(page, 'Filters');
-  await page.getByLabel('Status').selectOption({ label: 'Cancelled' });
-  await expect(cards(page)).toHaveText([/Cancelled/]);
-  await expect(totals).toBeHidden();
-  await press(page, 'Clear');
-  await page.getByLabel('Delivery from').fill(inDays(40));
-  await expect(cards(page)).toHaveText([/Pineapple/]);
-
-  await page.goto(`/buyer/orders?partnerId=${importer.company.id}`);
-  await expect(cards(page)).toHaveText([/Pineapple/]);
-  await press(page, 'Remove Tropical Muñoz');
-  await expect(cards(page)).toHaveCount(3);
-});
-
-test('the history scrolls on past its first page, under the whole month’s subtotal', async ({ server, open }) => {
-  const pair = await linkedPair(server);
-  const offer = await publishOffer(pair.supplier, { availablePackages: 100 });
-  for (let n = 0; n < 55; n++)
-    await finish(pair, await placeOrder(pair.buyer, offer, { packages: 1, reference: `PO-${n}.` }));
-  const page = await open(pair.buyer, '/buyer/orders?tab=finished');
-  await expect(page.getByTestId('order-group')).toContainText('55 finished · €660.00');
-  await cards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(shown(page, 'PO-0.')).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [100] });
-});
-
-test('ordering again shows today’s price against the last, or Compare once the offer is gone', async ({
-  server,
-  open,
-  allowConsoleErrors,
-}) => {
-  allowConsoleErrors(/status of 404 .*\/api\/offers\//);
-  const pair = await linkedPair(server);
-  const offer = await publishOffer(pair.supplier);
-  const order = await finish(pair, await placeOrder(pair.buyer, offer, { packages: 15 }));
-  await pair.supplier.patch(`/offers/${offer.id}`, { pricePerPackage: 13.5 });
-
-  const page = await open(pair.buyer, `/orders/${order.id}`);
-  await press(page, 'Order again');
-  await expect(shown(page, '€1.50/package dearer today (+12.5%)')).toBeVisible();
-  await expect(quantity(page)).toHaveValue('15');
-  await press(page, 'One more');
-  await confirmButton(page).click();
-  await expect(detail(page).getByTestId('order-total')).toHaveText('€216.00');
-
-  await page.goto(sheetOf(offer));
-  await expect(quantity(page)).toHaveValue('16');
-
-  await pair.supplier.delete(`/offers/${offer.id}`);
-  await page.goto(`/orders/${order.id}`);
-  await press(page, 'Order again');
-  await expect(page).toHaveURL(`/compare/${offer.productId}`);
-});
-
 test('a rejection can pause the offer, a buyer can cancel, and the other side’s members only read', async ({
   server,
   open,
@@ -352,41 +243,6 @@ test('a rejection can pause the offer, a buyer can cancel, and the other side’
   expect(await supplier.get(`/offers/${offer.id}`)).toMatchObject({ status: 'paused', availablePackages: 50 });
 });
 
-test('the orders last loaded are read, searched and opened without the server', async ({
-  server,
-  open,
-  allowConsoleErrors,
-}) => {
-  allowConsoleErrors(/WebSocket/);
-  const pair = await linkedPair(server);
-  const oranges = await publishOffer(pair.supplier);
-  await finish(pair, await placeOrder(pair.buyer, oranges, { reference: 'PO-1' }));
-  await finish(
-    pair,
-    await placeOrder(pair.buyer, await publishOffer(pair.supplier, { product: 'Peach', variety: 'Paraguayo' })),
-  );
-  await moveOrder(pair.supplier, await placeOrder(pair.buyer, oranges), 'confirmed');
-
-  const page = await open(pair.buyer, '/buyer/orders');
-  await expect(cards(page)).toHaveCount(1);
-  await openTab(page, 'Finished');
-  await expect(cards(page)).toHaveCount(2);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Paraguayo'));
-
-  // A phone has the app's code without a network, so here only the API is cut off, across a restart.
-  await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
-  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
-  await page.reload();
-  await expect(shown(page, /Last updated \d\d:\d\d/)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Mark delivered' })).toBeDisabled();
-  await openTab(page, 'Finished');
-  await page.getByRole('searchbox').fill('peche');
-  await expect(cards(page)).toHaveText([/Paraguayo/]);
-  await cards(page).click();
-  await expect(page.getByTestId('order-snapshot')).toContainText('Paraguayo');
-  await expect(page.getByRole('button', { name: 'Order again' })).toBeDisabled();
-});
-
 test('the sheet cannot be confirmed offline', async ({ server, open, allowConsoleErrors }) => {
   allowConsoleErrors(/WebSocket/);
   const { buyer, supplier } = await linkedPair(server);
@@ -406,17 +262,4 @@ test('a double tap confirms one order, not also the one that takes its place', a
   await page.getByRole('button', { name: 'Confirm', exact: true }).first().dblclick({ delay: 100 });
   await expect(page.getByRole('button', { name: 'Mark delivered' })).toBeEnabled();
   expect((await ordersOf(buyer)).map(({ status }) => status).sort()).toEqual(['confirmed', 'placed']);
-});
-
-test('among more open orders than a phone loads, the oldest is still found', async ({ server, open }) => {
-  const { buyer, supplier } = await linkedPair(server);
-  const offer = await publishOffer(supplier, { availablePackages: 600 });
-  await placeOrder(buyer, offer, { packages: 1, deliveryDate: inDays(1), reference: 'Forgotten' });
-  for (let batch = 0; batch < 20; batch++) {
-    await Promise.all(Array.from({ length: 25 }, () => placeOrder(buyer, offer, { packages: 1 })));
-  }
-  const page = await open(buyer, '/buyer/orders');
-  await expect(shown(page, 'Older open orders are not shown.')).toBeVisible();
-  await page.getByRole('searchbox').fill('forgotten');
-  await expect(cards(page)).toHaveText([/Forgotten/]);
 });

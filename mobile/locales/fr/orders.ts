@@ -115,13 +115,13 @@ export default {
     },
     rejected: {
       button: 'Refuser',
-      title: 'Refuser la commande {{number}}\u00a0?',
+      title: 'Refuser {{number}}\u00a0?',
       hint: 'L’acheteur est prévenu aussitôt. Cette action est définitive.',
       confirm: 'Refuser',
     },
     cancelled: {
       button: 'Annuler la commande',
-      title: 'Annuler la commande {{number}}\u00a0?',
+      title: 'Annuler {{number}}\u00a0?',
       hint: 'Le fournisseur est prévenu aussitôt. Cette action est définitive.',
       confirm: 'Oui, annuler',
     },
@@ -133,7 +133,7 @@ export default {
     },
     finished: {
       button: 'Terminer',
-      title: 'Terminer la commande {{number}}',
+      title: 'Terminer {{number}}',
       hint: 'Indiquez ce que vous avez accepté. Une commande terminée ne change plus.',
       confirm: 'Terminer',
     },

@@ -7,12 +7,12 @@ import type { OrderStatus } from '@fruit/domain/orders/status';
 import { compareKeys } from '@fruit/domain/text';
 import { sql, type SqlBool } from 'kysely';
 import { prepare } from '../../platform/database/prepared';
-import type { OrderRow } from '../../platform/database/tables/orders';
 import type { Db } from '../../platform/database/types';
+import { ORDER_COLUMNS, type PresentedOrderRow } from '../present';
 import { runOf, scopeOf, sidesIn, wholeRunOf, type ScopeShape, type ScopeValues } from './scope';
 
 export type OrderKey = readonly [deliveryDate: string, id: string];
-export const keyOfOrder = (row: OrderRow): OrderKey => [row.delivery_date, row.id];
+export const keyOfOrder = (row: PresentedOrderRow): OrderKey => [row.delivery_date, row.id];
 
 const AFTER_EVERY_ID = '~';
 const ROWS_PER_STEP = 250;
@@ -32,7 +32,7 @@ const runsIn = (filters: OrderFilters) =>
 
 /** Merges the heads of the runs by their keys, and only then reads the rows that made the page. */
 const preparePage = (shape: PageShape) =>
-  prepare<PageValues, OrderRow>((db, values) => {
+  prepare<PageValues, PresentedOrderRow>((db, values) => {
     const heads = shape.runs.map(([side, status]) => {
       const head = runOf(db, { shape, values }, side, status)
         .select(['delivery_date', 'id'])
@@ -45,7 +45,10 @@ const preparePage = (shape: PageShape) =>
     });
     const keys = sql<{ id: string }>`(${sql.join(heads, sql` union all `)}
       order by delivery_date desc, id desc limit ${values.count})`;
-    return db.selectFrom(keys.as('page')).innerJoin('orders', 'orders.id', 'page.id').selectAll('orders');
+    return db
+      .selectFrom(keys.as('page'))
+      .innerJoin('orders', 'orders.id', 'page.id')
+      .select(ORDER_COLUMNS.map((name) => `orders.${name}` as const));
   });
 
 const pageQueries = new Map<string, ReturnType<typeof preparePage>>();
@@ -64,7 +67,7 @@ export async function findOrders(
   companyId: string,
   filters: OrderFilters,
   { after, count }: { after?: OrderKey; count: number },
-): Promise<OrderRow[]> {
+): Promise<PresentedOrderRow[]> {
   const runs = runsIn(filters);
   if (runs.length === 0) return [];
   const { shape, values } = scopeOf(companyId, filters);
@@ -75,7 +78,11 @@ export async function findOrders(
 }
 
 /** Every order of the filter in the list's order, a page at a time, with a turn for other requests between pages. */
-export async function* orderPages(db: Db, companyId: string, filters: OrderFilters): AsyncGenerator<OrderRow[]> {
+export async function* orderPages(
+  db: Db,
+  companyId: string,
+  filters: OrderFilters,
+): AsyncGenerator<PresentedOrderRow[]> {
   let after: OrderKey | undefined;
   do {
     const rows = await findOrders(db, companyId, filters, { after, count: ROWS_PER_STEP });
