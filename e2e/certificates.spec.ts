@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { certificateForm, samplePdf, samplePng } from '../server/test/files';
 import { inDays, linkedPair, newSupplier } from './support/actors';
+import { downloadBy } from './support/downloads';
 import { expect, press, shown, test } from './support/test';
 
 const MB = 1024 * 1024;
@@ -8,11 +8,6 @@ const MB = 1024 * 1024;
 async function choose(page, name, buffer) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
   await chooser.setFiles({ name, mimeType: 'application/pdf', buffer });
-}
-
-async function downloadBy(page, button) {
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
 /** The sample's black square on white paper. */

@@ -1,2 +1,2 @@
-/** A workbook is built in memory; CSV is streamed, and has no limit. */
-export const MAX_XLSX_ORDERS = 20_000;
+/** A workbook's distinct texts stay in memory until it is written. CSV has no limit. */
+export const MAX_XLSX_ORDERS = 200_000;

@@ -2,9 +2,12 @@ import { MAX_XLSX_ORDERS } from '@fruit/domain/orders/documents';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { readCsvRows } from '../../../test/documents';
 import { useWorld } from '../../../test/world';
+
+// Still more than one page of the export.
+vi.mock('@fruit/domain/orders/documents', () => ({ MAX_XLSX_ORDERS: 1000 }));
 
 const world = useWorld();
 
@@ -165,14 +168,14 @@ it('refuses XLSX past its limit, where CSV goes on', async () => {
   const { id } = await world.order(buyer, await world.offer(supplier));
   const { db } = world.services;
   const row = await db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-  for (let start = 0; start < MAX_XLSX_ORDERS; start += 1000) {
-    const copies = Array.from({ length: 1000 }, (_, index) => ({
-      ...row,
-      id: `copy-${start + index}`,
-      number: `C${start + index}`,
-    }));
-    await db.insertInto('orders').values(copies).execute();
-  }
+  const copies = Array.from({ length: MAX_XLSX_ORDERS }, (_, index) => ({
+    ...row,
+    id: `copy-${index}`,
+    number: `C${index}`,
+  }));
+  await db.insertInto('orders').values(copies).execute();
+  await db.updateTable('orders').set({ status: 'cancelled' }).where('id', '=', id).execute();
+  expect(await sheetOf(buyer, { tab: 'open' })).toHaveLength(MAX_XLSX_ORDERS);
   const { status, body } = await buyer.get('/orders/export', { format: 'xlsx' });
   expect([status, body.code]).toEqual([422, 'too_many_rows_for_xlsx']);
   const numbers = (await buyer.ok.get('/orders/export'))

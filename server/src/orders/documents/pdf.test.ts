@@ -100,7 +100,12 @@ it('is in the member’s language, or in the one asked for', async () => {
 
 it('keeps detail, PDF and export byte for byte, whatever happens to the offer, the companies and the people', async () => {
   const { buyer, supplier, seller, link, certificate, offer, order } = await finishedOrder();
-  const paths = [`/orders/${order.id}`, `/orders/${order.id}/pdf`, '/orders/export?format=csv'];
+  const paths = [
+    `/orders/${order.id}`,
+    `/orders/${order.id}/pdf`,
+    '/orders/export?format=csv',
+    '/orders/export?format=xlsx',
+  ];
   const documents = () => Promise.all([buyer, supplier].flatMap((reader) => paths.map((path) => reader.ok.get(path))));
   const before = await documents();
 

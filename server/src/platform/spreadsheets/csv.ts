@@ -28,7 +28,7 @@ export async function* csvChunks<Row>({ language, columns, pages }: Table<Row>):
   yield BYTE_ORDER_MARK + stringify([columns.map(({ title }) => asText(title))], options);
   for await (const rows of pages) {
     yield stringify(
-      rows.map((row) => columns.map((column) => cellText(column.kind, column.value(row), decimal))),
+      Array.from(rows, (row) => columns.map((column) => cellText(column.kind, column.value(row), decimal))),
       options,
     );
     await setImmediate();

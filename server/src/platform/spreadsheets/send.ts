@@ -4,15 +4,15 @@ import type { FastifyReply } from 'fastify';
 import { asDownload } from '../http/downloads';
 import type { Table } from './table';
 import { csvChunks } from './csv';
-import { xlsxBytes } from './xlsx';
+import { xlsxChunks } from './xlsx';
 
 /** What a route returns to answer with `table` as a file. `name` has no extension. */
-export async function asSpreadsheet<Row>(
+export function asSpreadsheet<Row>(
   reply: Pick<FastifyReply, 'header'>,
   format: SpreadsheetFormat,
   name: string,
   table: Table<Row>,
-): Promise<Readable | Buffer> {
-  const content = format === 'csv' ? Readable.from(csvChunks(table), { objectMode: false }) : await xlsxBytes(table);
+): Readable {
+  const content = Readable.from(format === 'csv' ? csvChunks(table) : xlsxChunks(table), { objectMode: false });
   return asDownload(reply, name, MIME_TYPES[format], content);
 }

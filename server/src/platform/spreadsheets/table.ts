@@ -17,5 +17,5 @@ export interface Table<Row> {
   language: Language;
   columns: Column<Row>[];
   /** The rows in batches: `[rows]` when all are at hand. */
-  pages: Iterable<Row[]> | AsyncIterable<Row[]>;
+  pages: Iterable<Iterable<Row>> | AsyncIterable<Iterable<Row>>;
 }
