@@ -98,9 +98,11 @@ test('an expired certificate is marked and downloads; downloads open offline', a
   await supplier.post('/certificates', certificateForm({ title: 'Photo', content: samplePng() }));
   const page = await open(buyer, `/certificates?supplierId=${supplier.company.id}`);
   await expect(page.getByTestId('certificate').filter({ hasText: 'Expired' })).toHaveText([/^Old/]);
-  await downloadBy(page, 'Download Old');
+  await Promise.all([
+    page.waitForResponse(/PdfDocument/).then((pdfJs) => pdfJs.finished()),
+    downloadBy(page, 'Download Old'),
+  ]);
   expect((await downloadBy(page, 'Download Photo')).name).toBe('Photo.png');
-  await page.waitForLoadState('networkidle');
 
   await page.context().setOffline(true);
   await expect(page.getByRole('button', { name: 'View Never opened' })).toBeDisabled();
@@ -126,7 +128,7 @@ test('a damaged PDF says so, and signing out wipes the downloads', async ({ serv
   await expect(shown(page, 'This file can’t be shown here')).toBeVisible();
   expect(await keptFiles(page)).toBe(1);
 
-  await page.goto('/supplier/more');
+  await page.goto('/settings');
   await press(page, 'Sign out');
   await expect.poll(() => keptFiles(page)).toBe(0);
 });

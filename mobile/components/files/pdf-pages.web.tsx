@@ -10,6 +10,7 @@ export const preparePdfPages = (): void => void load().catch(() => undefined);
 export function PdfPages(props: PdfDocumentProps) {
   const [loaded, setLoaded] = useState<Awaited<ReturnType<typeof load>>>();
   const fail = useEffectEvent(props.onFailure);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- this version of the rule does not know effect events
   useEffect(() => void load().then(setLoaded, () => fail()), []);
   return loaded ? <loaded.default {...props} /> : null;
 }

@@ -40,6 +40,7 @@ export default function PdfDocument({ zoom, pageWord, paper, readBase64, onOpen,
   useEffect(() => {
     const opening = open();
     return () => void opening.then((opened) => opened?.destroy());
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- this version of the rule does not know effect events
   }, []);
 
   const numbers = Array.from({ length: pdf?.numPages ?? 0 }, (_, index) => index + 1);

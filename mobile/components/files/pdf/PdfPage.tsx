@@ -58,6 +58,7 @@ export function PdfPage({ pdf, number, frame, zoom, paper, label, onFailure }: P
       task?.cancel();
       canvas.remove();
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- this version of the rule does not know effect events
   }, [pdf, number, frame, zoom, isNear]);
 
   return (
