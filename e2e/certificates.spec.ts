@@ -129,6 +129,6 @@ test('a damaged PDF says so, and signing out wipes the downloads', async ({ serv
   expect(await keptFiles(page)).toBe(1);
 
   await page.goto('/settings');
-  await press(page, 'Sign out');
+  await page.getByRole('button', { name: /Sign out/ }).click();
   await expect.poll(() => keptFiles(page)).toBe(0);
 });
