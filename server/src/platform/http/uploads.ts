@@ -1,6 +1,6 @@
 import { MEGABYTE } from '@fruit/domain/files';
 import type { FastifyRequest } from 'fastify';
-import { invalid, refusal } from '../refusals';
+import { invalid, Refusal, refusal } from '../refusals';
 
 export interface Upload {
   bytes: Buffer;
@@ -10,12 +10,9 @@ export interface Upload {
 
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 16_384 };
 
-/** Reads a multipart form with one file, named `file`, of at most `maxBytes`. */
-export async function readUpload(
-  request: Pick<FastifyRequest, 'isMultipart' | 'parts'>,
-  maxBytes: number,
-): Promise<Upload> {
-  if (!request.isMultipart()) throw refusal(415, 'unsupported_media_type');
+type MultipartRequest = Pick<FastifyRequest, 'isMultipart' | 'parts'>;
+
+async function readParts(request: MultipartRequest, maxBytes: number): Promise<Upload> {
   const fields: Upload['fields'] = {};
   let bytes: Buffer | undefined;
   const options = { limits: { ...FORM_LIMITS, fileSize: maxBytes }, throwFileSizeLimit: false };
@@ -32,4 +29,16 @@ export async function readUpload(
   }
   if (!bytes) throw invalid('file', 'required');
   return { bytes, fields };
+}
+
+/** Reads a multipart form with one file, named `file`, of at most `maxBytes`. */
+export async function readUpload(request: MultipartRequest, maxBytes: number): Promise<Upload> {
+  if (!request.isMultipart()) throw refusal(415, 'unsupported_media_type');
+  try {
+    return await readParts(request, maxBytes);
+  } catch (error) {
+    // The parser gives a status to an exceeded limit, but none to a broken body.
+    const hasStatus = error instanceof Refusal || (error instanceof Error && 'statusCode' in error);
+    throw hasStatus ? error : refusal(422, 'malformed_request');
+  }
 }
