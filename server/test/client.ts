@@ -15,12 +15,17 @@ export function createClient(url, token?) {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const answersJson = response.headers.get('content-type')?.includes('application/json') && bytes.length > 0;
-    return { status: response.status, headers: response.headers, body: answersJson ? JSON.parse(bytes.toString()) : bytes };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: answersJson ? JSON.parse(bytes.toString()) : bytes,
+    };
   }
 
   async function sendOk(method, path, body?, headers?) {
     const response = await send(method, path, body, headers);
-    if (response.status >= 300) throw new Error(`${method} ${path}: ${response.status} ${JSON.stringify(response.body)}`);
+    if (response.status >= 300)
+      throw new Error(`${method} ${path}: ${response.status} ${JSON.stringify(response.body)}`);
     return response.body;
   }
 

@@ -17,7 +17,10 @@ export async function createStorage(serverUrl = process.env.TEST_DATABASE_URL) {
   if (serverUrl) await administer(serverUrl, `create database ${name}`);
   return {
     dataDir,
-    env: { DATA_DIR: dataDir, DATABASE_URL: serverUrl ? Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href : '' },
+    env: {
+      DATA_DIR: dataDir,
+      DATABASE_URL: serverUrl ? Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href : '',
+    },
     async remove() {
       if (serverUrl) await administer(serverUrl, `drop database ${name} with (force)`);
       await rm(dataDir, { recursive: true });

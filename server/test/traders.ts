@@ -20,7 +20,8 @@ export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 export function createTraders({ url, dataDir, now = Date.now }) {
   const mailsTo = openOutbox(dataDir);
   const anonymous = createClient(url);
-  const lastCode = async (email) => (await mailsTo(email)).map((mail) => /^\d{6,}/.exec(mail.subject)?.[0]).findLast(Boolean);
+  const lastCode = async (email) =>
+    (await mailsTo(email)).map((mail) => /^\d{6,}/.exec(mail.subject)?.[0]).findLast(Boolean);
   const dateIn = (days) => new Date(now() + days * 86_400_000).toISOString().slice(0, 10);
 
   async function signIn(email = newEmail()) {
@@ -37,7 +38,13 @@ export function createTraders({ url, dataDir, now = Date.now }) {
   /** The admin of a new company. */
   async function company({ email, ...profile } = {}) {
     const admin = await signIn(email);
-    const defaults = { name: `Company ${admin.email.slice(0, 4)}`, type: 'wholesaler', country: 'FR', currency: 'EUR', preferredUnit: 'kg' };
+    const defaults = {
+      name: `Company ${admin.email.slice(0, 4)}`,
+      type: 'wholesaler',
+      country: 'FR',
+      currency: 'EUR',
+      preferredUnit: 'kg',
+    };
     await admin.ok.post('/companies', { ...defaults, ...profile });
     return asMember(admin);
   }
@@ -50,7 +57,10 @@ export function createTraders({ url, dataDir, now = Date.now }) {
   }
 
   async function link(buyer, supplier, terms?) {
-    const { id } = await buyer.ok.post('/partner-links', { buyerCompanyId: buyer.companyId, supplierCompanyId: supplier.companyId });
+    const { id } = await buyer.ok.post('/partner-links', {
+      buyerCompanyId: buyer.companyId,
+      supplierCompanyId: supplier.companyId,
+    });
     if (terms) await supplier.ok.put(`/partner-links/${id}/terms`, terms);
     return supplier.ok.patch(`/partner-links/${id}/status`, { status: 'active' });
   }
@@ -63,7 +73,8 @@ export function createTraders({ url, dataDir, now = Date.now }) {
 
   const offer = (supplier, fields = {}) => supplier.ok.post('/offers', { ...APPLES, ...fields });
 
-  const order = (buyer, { id }, fields = {}) => buyer.ok.post('/orders', { offerId: id, packages: 20, deliveryDate: dateIn(1), ...fields });
+  const order = (buyer, { id }, fields = {}) =>
+    buyer.ok.post('/orders', { offerId: id, packages: 20, deliveryDate: dateIn(1), ...fields });
 
   async function finish({ buyer, supplier }, { id }, reception = {}) {
     await supplier.ok.patch(`/orders/${id}/status`, { status: 'confirmed' });

@@ -30,11 +30,21 @@ export const selectInvites = (db: Db) =>
     .select('companies.name as company_name')
     .where('companies.closed_at', 'is', null);
 
-export const findPerson = (db: Db, email: string) => db.selectFrom('people').selectAll().where('email', '=', email).executeTakeFirst();
+export const findPerson = (db: Db, email: string) =>
+  db.selectFrom('people').selectAll().where('email', '=', email).executeTakeFirst();
 
 /** The company that a person belongs to, and the teams that wait for them. */
 export async function findMembership(db: Db, email: string): Promise<{ member: Member | null; invites: Invite[] }> {
-  const member = await db.selectFrom('members').selectAll().where('email', '=', email).where('active', '=', 1).executeTakeFirst();
-  const invites = await selectInvites(db).where('email', '=', email).where('status', '=', 'pending').orderBy('invites.id').execute();
+  const member = await db
+    .selectFrom('members')
+    .selectAll()
+    .where('email', '=', email)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  const invites = await selectInvites(db)
+    .where('email', '=', email)
+    .where('status', '=', 'pending')
+    .orderBy('invites.id')
+    .execute();
   return { member: member ? presentMember(member) : null, invites: invites.map(presentInvite) };
 }

@@ -54,12 +54,17 @@ export async function mailCode(services: Services, email: string, language: Lang
     await services.mailer.sendNow(codeMail(email, code, language));
   } catch (error) {
     services.log.warn({ reason: String(error) }, 'sign-in code not sent');
-    await services.db.deleteFrom('sign_in_codes').where('email', '=', email).where('digest', '=', digestOfCode(email, code)).execute();
+    await services.db
+      .deleteFrom('sign_in_codes')
+      .where('email', '=', email)
+      .where('digest', '=', digestOfCode(email, code))
+      .execute();
     throw refusal(503, 'mail_not_sent');
   }
   const mailIsSent = services.config.smtp !== undefined;
   // Beside the log, which is often shipped elsewhere and holds no secret.
-  if (!mailIsSent && services.config.logLevel !== 'silent') process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
+  if (!mailIsSent && services.config.logLevel !== 'silent')
+    process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
   return { mailIsSent };
 }
 
@@ -75,11 +80,18 @@ export async function redeemCode(tx: Tx, email: string, code: string): Promise<E
     .returning('digest')
     .executeTakeFirst();
   if (redeemed) return undefined;
-  await tx.db.updateTable('sign_in_guards').set({ wrong_tries: wrongTries + 1, counting_since: since }).where('id', '=', email).execute();
+  await tx.db
+    .updateTable('sign_in_guards')
+    .set({ wrong_tries: wrongTries + 1, counting_since: since })
+    .where('id', '=', email)
+    .execute();
   return 'wrong_code';
 }
 
 export async function forgetOldCodes({ db, clock }: Services): Promise<void> {
   await db.deleteFrom('sign_in_codes').where('expires_at', '<=', clock.now()).execute();
-  await db.deleteFrom('sign_in_guards').where('counting_since', '<=', clock.now() - DAY_MS).execute();
+  await db
+    .deleteFrom('sign_in_guards')
+    .where('counting_since', '<=', clock.now() - DAY_MS)
+    .execute();
 }

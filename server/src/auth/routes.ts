@@ -25,8 +25,12 @@ export const authRoutes: Feature = (api, services) => {
     },
   );
 
-  api.post('/auth/signout', { config: { access: 'person' }, schema: { response: { 204: noContent } } }, async ({ person }, reply) => {
-    await transact(services, (tx) => endSessions(tx, person));
-    return reply.code(204).send();
-  });
+  api.post(
+    '/auth/signout',
+    { config: { access: 'person' }, schema: { response: { 204: noContent } } },
+    async ({ person }, reply) => {
+      await transact(services, (tx) => endSessions(tx, person));
+      return reply.code(204).send();
+    },
+  );
 };

@@ -20,7 +20,16 @@ export const authenticator =
     if (keepAlive && now - row.last_used_at >= USE_NOTED_EVERY_MS) {
       await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', sessionId).execute();
     }
-    const { email, language, uid, company_id: companyId, role, display_name: displayName, currency, time_zone: timeZone } = row;
+    const {
+      email,
+      language,
+      uid,
+      company_id: companyId,
+      role,
+      display_name: displayName,
+      currency,
+      time_zone: timeZone,
+    } = row;
     const isMember = uid !== null && companyId !== null && role && displayName !== null && currency && timeZone;
     const actor = isMember ? { uid, companyId, role, displayName, email, language, currency, timeZone } : undefined;
     return { sessionId, email, language, actor };
@@ -34,16 +43,25 @@ export async function startSession(tx: Tx, email: string, language?: Language): 
     .onConflict((known) => (language ? known.column('email').doUpdateSet({ language }) : known.doNothing()))
     .execute();
   const token = newSecret();
-  await tx.db.insertInto('sessions').values({ id: digestOf(token), email, last_used_at: tx.now }).execute();
+  await tx.db
+    .insertInto('sessions')
+    .values({ id: digestOf(token), email, last_used_at: tx.now })
+    .execute();
   return token;
 }
 
 /** Ends one session, or without `sessionId` all of the person's, and closes their sockets. */
-export async function endSessions(tx: Tx, { email, sessionId }: Pick<Person, 'email'> & Partial<Person>): Promise<void> {
+export async function endSessions(
+  tx: Tx,
+  { email, sessionId }: Pick<Person, 'email'> & Partial<Person>,
+): Promise<void> {
   const sessions = tx.db.deleteFrom('sessions').where('email', '=', email);
   await (sessionId ? sessions.where('id', '=', sessionId) : sessions).execute();
   tx.afterCommit(() => tx.services.realtime.recheckPerson(email));
 }
 
 export const forgetIdleSessions = ({ db, clock }: Services) =>
-  db.deleteFrom('sessions').where('last_used_at', '<=', clock.now() - IDLE_LIMIT_MS).execute();
+  db
+    .deleteFrom('sessions')
+    .where('last_used_at', '<=', clock.now() - IDLE_LIMIT_MS)
+    .execute();

@@ -71,8 +71,13 @@ describe('sign-in by mailed code', () => {
     const { email, token } = await world.signIn();
     const code = await askForCode(email);
     const { db } = world.services;
-    const rows = await Promise.all(['sessions', 'sign_in_codes', 'queued_mail'].map((table) => db.selectFrom(table).selectAll().execute()));
-    const texts = rows.flat().flatMap(Object.values).filter((value) => typeof value === 'string');
+    const rows = await Promise.all(
+      ['sessions', 'sign_in_codes', 'queued_mail'].map((table) => db.selectFrom(table).selectAll().execute()),
+    );
+    const texts = rows
+      .flat()
+      .flatMap(Object.values)
+      .filter((value) => typeof value === 'string');
     expect(texts.filter((text) => text.includes(token) || text.includes(code))).toEqual([]);
   });
 });

@@ -1,3 +1,5 @@
 import { defineSignal } from '../platform/signals';
 
-export const certificateRemoved = defineSignal<{ supplierCompanyId: string; certificateId: string }>('certificate removed');
+export const certificateRemoved = defineSignal<{ supplierCompanyId: string; certificateId: string }>(
+  'certificate removed',
+);

@@ -9,7 +9,10 @@ it('makes the creator its admin, on the same token and socket', async () => {
   const socket = await person.connect();
   expect((await person.get('/offers')).status).toBe(403);
   const { status, body } = await person.post('/companies', PROFILE);
-  expect([status, body]).toMatchObject([201, { name: 'Primeurs Réunis', country: 'FR', currency: 'EUR', timeZone: 'UTC' }]);
+  expect([status, body]).toMatchObject([
+    201,
+    { name: 'Primeurs Réunis', country: 'FR', currency: 'EUR', timeZone: 'UTC' },
+  ]);
   expect((await person.ok.get('/me')).member).toMatchObject({ companyId: body.id, role: 'admin', active: true });
   await person.ok.patch(`/companies/${body.id}`, { city: 'Lyon' });
   await expect.poll(() => socket.received('company:updated')).toEqual([{ id: body.id }]);
@@ -17,7 +20,13 @@ it('makes the creator its admin, on the same token and socket', async () => {
 
 it('names every bad field and creates nothing', async () => {
   const person = await world.signIn();
-  const { status, body } = await person.post('/companies', { ...PROFILE, name: ' ', country: 'XX', type: undefined, timeZone: 'Mars' });
+  const { status, body } = await person.post('/companies', {
+    ...PROFILE,
+    name: ' ',
+    country: 'XX',
+    type: undefined,
+    timeZone: 'Mars',
+  });
   expect(status).toBe(422);
   expect(body.fields).toEqual({
     name: 'This is required.',
@@ -49,5 +58,7 @@ it('closes a company without orders, which frees its member', async () => {
 
 it('describes its routes in the OpenAPI document', async () => {
   const document = await (await fetch(`${world.url}/openapi.json`)).json();
-  expect(document.paths['/api/companies'].post.requestBody.content['application/json'].schema.required).toContain('name');
+  expect(document.paths['/api/companies'].post.requestBody.content['application/json'].schema.required).toContain(
+    'name',
+  );
 });

@@ -37,11 +37,13 @@ export async function updateCompany(tx: Tx, actor: Actor, changes: CompanyChange
   const before = await getCompany(tx.db, companyId);
   const columns = companyColumns({ ...presentCompany(before), ...changes });
   await tx.db.updateTable('companies').set(columns).where('id', '=', companyId).execute();
-  if (changes.displayName) await updatePreferences(tx, { email: actor.email, actor }, { displayName: changes.displayName });
+  if (changes.displayName)
+    await updatePreferences(tx, { email: actor.email, actor }, { displayName: changes.displayName });
 
   const after = { ...before, ...columns };
   const isSameToPartners =
-    JSON.stringify(presentIdentity(before)) === JSON.stringify(presentIdentity(after)) && before.time_zone === after.time_zone;
+    JSON.stringify(presentIdentity(before)) === JSON.stringify(presentIdentity(after)) &&
+    before.time_zone === after.time_zone;
   if (!isSameToPartners) await tx.raise(companyIdentityChanged, { companyId });
   tx.emit([companyId], 'company:updated', { id: companyId });
   return presentCompany(after);
@@ -52,7 +54,13 @@ export async function closeCompany(tx: Tx, { companyId, email }: Actor): Promise
   await lockRow(tx.db, 'companies', companyId);
   // Ending the links first waits for any order that is being placed.
   await tx.raise(companyClosing, { companyId });
-  const members = await tx.db.updateTable('members').set({ active: 0 }).where('company_id', '=', companyId).where('active', '=', 1).returning('id').execute();
+  const members = await tx.db
+    .updateTable('members')
+    .set({ active: 0 })
+    .where('company_id', '=', companyId)
+    .where('active', '=', 1)
+    .returning('id')
+    .execute();
   if (members.length > 1 || (await hasOrders(tx.db, companyId))) throw conflict('company_not_closable');
   await tx.db.updateTable('companies').set({ closed_at: tx.now }).where('id', '=', companyId).execute();
   tx.emit([companyId], 'company:updated', { id: companyId });

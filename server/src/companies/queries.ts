@@ -6,7 +6,9 @@ import type { CompanyRow } from '../platform/database/tables/accounts';
 import type { Db } from '../platform/database/types';
 import { found } from '../platform/refusals';
 
-export const presentProfile = (row: Pick<CompanyRow, 'id' | 'name' | 'type' | 'country' | 'city' | 'vat_number'>): CompanyProfile => ({
+export const presentProfile = (
+  row: Pick<CompanyRow, 'id' | 'name' | 'type' | 'country' | 'city' | 'vat_number'>,
+): CompanyProfile => ({
   id: row.id,
   name: row.name,
   type: row.type,
@@ -25,10 +27,13 @@ export const presentCompany = (row: CompanyRow): Company => ({
   createdAt: toTimestamp(row.created_at),
 });
 
-const selectCompany = prepare((db, { id }: { id: string }) => db.selectFrom('companies').selectAll().where('id', '=', id));
+const selectCompany = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('companies').selectAll().where('id', '=', id),
+);
 
 /** Also gives a closed company. */
-export const getCompany = async (db: Db, id: string): Promise<CompanyRow> => found((await selectCompany(db, { id }))[0]);
+export const getCompany = async (db: Db, id: string): Promise<CompanyRow> =>
+  found((await selectCompany(db, { id }))[0]);
 
 export async function hasOrders(db: Db, companyId: string): Promise<boolean> {
   const order = await db

@@ -14,15 +14,24 @@ function requireOwnCompany(actor: Actor, id: string): void {
 }
 
 export const companyRoutes: Feature = (api, services) => {
-  api.get('/me', { config: { access: 'person' }, schema: { response: { 200: me } } }, ({ person }) => describeMe(services, person.email));
+  api.get('/me', { config: { access: 'person' }, schema: { response: { 200: me } } }, ({ person }) =>
+    describeMe(services, person.email),
+  );
 
-  api.patch('/me', { config: { access: 'person' }, schema: { body: preferenceChanges, response: { 200: me } } }, async ({ person, body }) => {
-    await transact(services, (tx) => updatePreferences(tx, person, body));
-    return describeMe(services, person.email);
-  });
+  api.patch(
+    '/me',
+    { config: { access: 'person' }, schema: { body: preferenceChanges, response: { 200: me } } },
+    async ({ person, body }) => {
+      await transact(services, (tx) => updatePreferences(tx, person, body));
+      return describeMe(services, person.email);
+    },
+  );
 
-  api.post('/companies', { config: { access: 'person' }, schema: { body: companyInput, response: { 201: company } } }, async ({ person, body }, reply) =>
-    reply.code(201).send(await transact(services, (tx) => createCompany(tx, person.email, body))),
+  api.post(
+    '/companies',
+    { config: { access: 'person' }, schema: { body: companyInput, response: { 201: company } } },
+    async ({ person, body }, reply) =>
+      reply.code(201).send(await transact(services, (tx) => createCompany(tx, person.email, body))),
   );
 
   api.patch(
@@ -34,9 +43,13 @@ export const companyRoutes: Feature = (api, services) => {
     },
   );
 
-  api.delete('/companies/:id', { config: { access: 'admin' }, schema: { params: idParams, response: { 204: noContent } } }, async ({ actor, params }, reply) => {
-    requireOwnCompany(actor, params.id);
-    await transact(services, (tx) => closeCompany(tx, actor));
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/companies/:id',
+    { config: { access: 'admin' }, schema: { params: idParams, response: { 204: noContent } } },
+    async ({ actor, params }, reply) => {
+      requireOwnCompany(actor, params.id);
+      await transact(services, (tx) => closeCompany(tx, actor));
+      return reply.code(204).send();
+    },
+  );
 };

@@ -14,7 +14,8 @@ const activeLink = (db: Db, { buyerCompanyId, supplierCompanyId }: Parties) =>
 const selectActiveLink = prepare(activeLink);
 const selectAndHoldActiveLink = prepare((db, parties: Parties) => activeLink(db, parties).forShare());
 
-export const findActiveLink = async (db: Db, parties: Parties): Promise<LinkRow | undefined> => (await selectActiveLink(db, parties))[0];
+export const findActiveLink = async (db: Db, parties: Parties): Promise<LinkRow | undefined> =>
+  (await selectActiveLink(db, parties))[0];
 
 /** The link can neither end nor change its terms until the transaction is over. */
 export const holdActiveLink = async (db: Db, parties: Parties): Promise<LinkRow | undefined> =>

@@ -9,9 +9,13 @@ const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 };
-const addressList = z.string().refine((list) =>
-  list.split(',').every((entry) => z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(entry.trim()).success),
-);
+const addressList = z
+  .string()
+  .refine((list) =>
+    list
+      .split(',')
+      .every((entry) => z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(entry.trim()).success),
+  );
 
 const settings = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
@@ -49,7 +53,10 @@ export interface Config {
   webDir?: string;
 }
 
-export function readConfig(env: NodeJS.ProcessEnv, { demo = false, webDir }: { demo?: boolean; webDir?: string } = {}): Config {
+export function readConfig(
+  env: NodeJS.ProcessEnv,
+  { demo = false, webDir }: { demo?: boolean; webDir?: string } = {},
+): Config {
   const result = settings.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')));
   if (!result.success) {
     throw new StartupError(result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join(' '));
@@ -66,7 +73,8 @@ export function readConfig(env: NodeJS.ProcessEnv, { demo = false, webDir }: { d
     logLevel: given.LOG_LEVEL,
   };
   if (demo) return common;
-  if (given.SMTP_URL && !given.MAIL_FROM) throw new StartupError('SMTP_URL needs MAIL_FROM, the address that mail comes from.');
+  if (given.SMTP_URL && !given.MAIL_FROM)
+    throw new StartupError('SMTP_URL needs MAIL_FROM, the address that mail comes from.');
   return {
     ...common,
     dataDir: path.resolve(given.DATA_DIR),

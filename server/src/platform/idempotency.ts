@@ -24,10 +24,17 @@ const insertKey = prepareInsert((db, row: Tables['idempotency_keys']) =>
 );
 
 /** Call it first in the transaction. Gives the id for the record to create, or the id that this key already made. */
-export async function claimId(tx: Tx, { companyId, route, key, body }: Attempt): Promise<{ id: string; isRepeat: boolean }> {
+export async function claimId(
+  tx: Tx,
+  { companyId, route, key, body }: Attempt,
+): Promise<{ id: string; isRepeat: boolean }> {
   const id = newId();
   if (key === undefined) return { id, isRepeat: false };
-  const claim = { company_id: companyId, key_digest: digestOf(`${route} ${key}`), body_digest: digestOf(JSON.stringify(body)) };
+  const claim = {
+    company_id: companyId,
+    key_digest: digestOf(`${route} ${key}`),
+    body_digest: digestOf(JSON.stringify(body)),
+  };
   const inserted = await insertKey(tx.db, { ...claim, record_id: id, created_at: tx.now });
   if (inserted.length > 0) return { id, isRepeat: false };
   const first = await tx.db
@@ -42,6 +49,9 @@ export async function claimId(tx: Tx, { companyId, route, key, body }: Attempt):
 
 export function forgetOldKeys({ jobs, db, clock }: Services): void {
   jobs.every('forget idempotency keys', HOUR_MS, () =>
-    db.deleteFrom('idempotency_keys').where('created_at', '<', clock.now() - KEY_LIFE_MS).execute(),
+    db
+      .deleteFrom('idempotency_keys')
+      .where('created_at', '<', clock.now() - KEY_LIFE_MS)
+      .execute(),
   );
 }

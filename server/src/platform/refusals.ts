@@ -33,7 +33,8 @@ export const unauthenticated = (): Refusal => refusal(401, 'unauthenticated');
 export const forbidden = (code: ErrorCode = 'forbidden'): Refusal => refusal(403, code);
 export const notFound = (code: ErrorCode = 'not_found'): Refusal => refusal(404, code);
 export const conflict = (code: ErrorCode, detail?: Detail): Refusal => refusal(409, code, detail);
-export const invalid = (field: string, code: ErrorCode, params?: TextParams): Refusal => refusal(422, code, { field, params });
+export const invalid = (field: string, code: ErrorCode, params?: TextParams): Refusal =>
+  refusal(422, code, { field, params });
 export const invalidFields = (issues: FieldIssues): Refusal => new Refusal(422, { code: 'invalid_input' }, issues);
 
 export function refuseIfAny(issues: FieldIssues): void {

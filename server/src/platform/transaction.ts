@@ -16,7 +16,11 @@ export interface Tx {
 
 const MAX_ATTEMPTS = 3;
 
-export async function transact<Result>(services: Services, work: (tx: Tx) => Promise<Result>, attempt = 1): Promise<Result> {
+export async function transact<Result>(
+  services: Services,
+  work: (tx: Tx) => Promise<Result>,
+  attempt = 1,
+): Promise<Result> {
   const effects: (() => void)[] = [];
   let result: Result;
   try {
@@ -32,7 +36,8 @@ export async function transact<Result>(services: Services, work: (tx: Tx) => Pro
       return work(tx);
     });
   } catch (error) {
-    if (attempt < MAX_ATTEMPTS && services.database.classify(error) === 'deadlock') return transact(services, work, attempt + 1);
+    if (attempt < MAX_ATTEMPTS && services.database.classify(error) === 'deadlock')
+      return transact(services, work, attempt + 1);
     throw error;
   }
   for (const effect of effects) effect();

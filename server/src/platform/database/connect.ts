@@ -11,7 +11,9 @@ export async function openDatabase(
 ): Promise<Database> {
   let database: Database | undefined;
   try {
-    database = databaseUrl ? (await import('./connect-postgres')).connectPostgres(databaseUrl, log) : connectSqlite(dataDir);
+    database = databaseUrl
+      ? (await import('./connect-postgres')).connectPostgres(databaseUrl, log)
+      : connectSqlite(dataDir);
     await migrate(database);
     return database;
   } catch (error) {

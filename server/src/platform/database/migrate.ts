@@ -10,7 +10,9 @@ export async function migrate(database: Database, migrations = MIGRATIONS): Prom
     await sql`create table if not exists migrations (name text primary key)`.execute(db);
     const applied = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
     if (applied.some((name) => !(name in migrations))) {
-      throw new StartupError('This database was written by a newer version of Fruit Wholesale. Upgrade the server to open it.');
+      throw new StartupError(
+        'This database was written by a newer version of Fruit Wholesale. Upgrade the server to open it.',
+      );
     }
     for (const [name, migration] of Object.entries(migrations)) {
       if (applied.includes(name)) continue;

@@ -12,7 +12,9 @@ export function asJson<Value>(reply: { type(contentType: string): unknown }, tex
   return text as Value;
 }
 
-export function attemptOf(request: Pick<FastifyRequest, 'actor' | 'headers' | 'body'> & { routeOptions: { url?: string } }): Attempt {
+export function attemptOf(
+  request: Pick<FastifyRequest, 'actor' | 'headers' | 'body'> & { routeOptions: { url?: string } },
+): Attempt {
   const key = request.headers['idempotency-key'];
   return {
     companyId: request.actor.companyId,

@@ -26,7 +26,10 @@ export async function serveWebApp(web: FastifyInstance, root: string): Promise<v
     preCompressed: true,
     cacheControl: false,
     setHeaders: (response, file) =>
-      response.setHeader('cache-control', FINGERPRINTED.test(file.slice(root.length - 1)) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+      response.setHeader(
+        'cache-control',
+        FINGERPRINTED.test(file.slice(root.length - 1)) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
   });
   web.setNotFoundHandler((request, reply) => {
     if (request.method !== 'GET' || FINGERPRINTED.test(request.url)) throw notFound();

@@ -14,12 +14,21 @@ export type Transport = (mail: Mail) => Promise<unknown>;
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-const messageOf = ({ to, subject, text }: Mail, from: string) => ({ from, to: { name: '', address: to }, subject, text });
+const messageOf = ({ to, subject, text }: Mail, from: string) => ({
+  from,
+  to: { name: '', address: to },
+  subject,
+  text,
+});
 
 function smtpTransport({ url, from }: { url: string; from: string }): Transport {
   return async (mail) => {
     const { createTransport } = await import('nodemailer');
-    const timeouts = { connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS };
+    const timeouts = {
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    };
     return createTransport({ url, ...timeouts }).sendMail(messageOf(mail, from));
   };
 }

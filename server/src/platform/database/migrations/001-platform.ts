@@ -19,5 +19,7 @@ export const platform: Migration = ({ text }, engine) => [
   )`,
   'create index queued_mail_due on queued_mail (next_attempt_at)',
   // Socket.IO's PostgreSQL adapter passes large events through this table.
-  ...(engine === 'postgres' ? ['create table socket_io_attachments (id bigserial unique, created_at timestamptz default now(), payload bytea)'] : [])
+  ...(engine === 'postgres'
+    ? ['create table socket_io_attachments (id bigserial unique, created_at timestamptz default now(), payload bytea)']
+    : []),
 ];

@@ -59,5 +59,5 @@ export const accounts: Migration = ({ text }) => [
     created_at bigint not null
   )`,
   "create unique index invites_one_pending on invites (email, company_id) where status = 'pending'",
-  'create index invites_company on invites (company_id)'
+  'create index invites_company on invites (company_id)',
 ];

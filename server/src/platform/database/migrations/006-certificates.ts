@@ -21,5 +21,5 @@ export const certificates: Migration = ({ text, blob }) => [
     certificate_id ${text} not null references certificates (id),
     buyer_company_id ${text} not null,
     primary key (certificate_id, buyer_company_id)
-  )`
+  )`,
 ];

@@ -13,15 +13,15 @@ import { supplierCards } from './011-supplier-cards';
 
 /** In the order in which they run. */
 export const MIGRATIONS: Record<string, Migration> = {
-'001-platform': platform,
-'002-accounts': accounts,
-'003-activity': activity,
-'004-partners': partners,
-'005-catalog': catalog,
-'006-certificates': certificates,
-'007-offers': offers,
-'008-orders': orders,
-'009-negotiations': negotiations,
-'010-tenders': tenders,
-'011-supplier-cards': supplierCards,
+  '001-platform': platform,
+  '002-accounts': accounts,
+  '003-activity': activity,
+  '004-partners': partners,
+  '005-catalog': catalog,
+  '006-certificates': certificates,
+  '007-offers': offers,
+  '008-orders': orders,
+  '009-negotiations': negotiations,
+  '010-tenders': tenders,
+  '011-supplier-cards': supplierCards,
 };
