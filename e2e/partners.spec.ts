@@ -8,18 +8,12 @@ import {
   placeOrder,
   publishOffer,
 } from './support/actors';
-import { setUpCompanyOnScreen, signInOnScreen } from './support/flows';
+import { choose, setUpCompanyOnScreen, signInOnScreen } from './support/flows';
 import { expect, openTab, press, shown, test } from './support/test';
 
 const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 const cards = (page) => page.getByTestId('company-card').filter({ visible: true });
 const offerRows = (page) => page.getByTestId('offer-row').filter({ visible: true });
-
-async function choose(page, label, option) {
-  await press(page, label);
-  await page.getByRole('dialog').getByRole('searchbox').fill(option);
-  await page.getByRole('dialog').getByRole('button', { name: option }).first().click();
-}
 
 test('a pasted invitation leads to the invitee’s first offer on the inviter’s open Market', async ({
   server,

@@ -18,3 +18,9 @@ export async function setUpCompanyOnScreen(page: Page, name: string, type = 'Who
   await page.getByRole('dialog').getByText('Spain', { exact: true }).click();
   await press(page, 'Create company');
 }
+
+export async function choose(page: Page, label: string, option: string) {
+  await press(page, label);
+  await page.getByRole('dialog').getByRole('searchbox').fill(option);
+  await page.getByRole('dialog').getByRole('button', { name: option }).first().click();
+}

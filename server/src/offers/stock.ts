@@ -28,8 +28,11 @@ export async function reserveStock(tx: Tx, movement: Movement): Promise<void> {
   announceOffers(tx, offer.supplier_company_id, [movement.offerId]);
 }
 
-/** The caller makes sure that an order is released once. */
-export async function releaseStock(tx: Tx, { offerId, packages }: Movement, orderedAt: number): Promise<void> {
+/** The caller makes sure that an order is released once. An offer that now sells another product gets nothing back. */
+export async function releaseStock(
+  tx: Tx,
+  { offerId, packages, productId, orderedAt }: Movement & { productId: string; orderedAt: number },
+): Promise<void> {
   const offer = await tx.db
     .updateTable('offers')
     .set((row) => ({
@@ -40,7 +43,8 @@ export async function releaseStock(tx: Tx, { offerId, packages }: Movement, orde
       version: sql`version + 1`,
     }))
     .where('id', '=', offerId)
+    .where('product_id', '=', productId)
     .returning('supplier_company_id')
-    .executeTakeFirstOrThrow();
-  announceOffers(tx, offer.supplier_company_id, [offerId]);
+    .executeTakeFirst();
+  if (offer) announceOffers(tx, offer.supplier_company_id, [offerId]);
 }

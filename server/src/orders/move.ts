@@ -39,7 +39,12 @@ export async function moveOrder(tx: Tx, actor: Actor, id: string, change: Status
   if (!moved) throw conflict('order_moved_on');
 
   if (releasesStock && row.offer_id !== null) {
-    await releaseStock(tx, { offerId: row.offer_id, packages: row.packages }, row.placed_at);
+    await releaseStock(tx, {
+      offerId: row.offer_id,
+      packages: row.packages,
+      productId: row.product_id,
+      orderedAt: row.placed_at,
+    });
     if (status === 'rejected' && change.pauseOffer) await pauseOffer(tx, actor, row.offer_id);
   }
   const order = presentOrder({ ...row, ...columns });
