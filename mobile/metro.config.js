@@ -2,8 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The web build inlines the app's config into a cached module, so another API_URL needs another cache.
-config.cacheVersion = `api:${process.env.API_URL ?? ''}`;
+// The web build inlines the app's config into a cached module, so another API_URL needs another cache. So does
+// another checkout, since a cached DOM component holds its absolute path.
+config.cacheVersion = `${__dirname} api:${process.env.API_URL ?? ''}`;
 
 // Metro keeps all that a library exports. The app needs neither zod's fifty languages, since errors are translated by
 // code, nor its schema compiler, serialiser and JSON Schema reader: together over 50 KB gzipped.
