@@ -32,7 +32,7 @@ const keptFiles = (page) =>
       }),
   );
 
-test('acceptance 9, Certificate: a 2 MB PDF is uploaded, downloaded and opened; a 12 MB file is refused', async ({
+test('Acceptance check 9: Certificate, a 2 MB PDF is uploaded, downloaded and opened; a 12 MB file is refused', async ({
   server,
   open,
 }) => {

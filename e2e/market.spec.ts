@@ -25,7 +25,7 @@ async function secondSupplier(buyer, company = {}) {
   return supplier;
 }
 
-test('check 1, new company: Market asks for a supplier and its cards show 0', async ({ server, open }) => {
+test('Acceptance check 1: New company, Market asks for a supplier and its cards show 0', async ({ server, open }) => {
   const page = await open(server);
   await signInOnScreen(page, server, newAddress());
   await setUpCompanyOnScreen(page, 'Halles Martin');
@@ -35,7 +35,10 @@ test('check 1, new company: Market asks for a supplier and its cards show 0', as
   await expect(page).toHaveURL(/\/partners/);
 });
 
-test('check 2, offer and conversion: 1.20 a kg, 12.00 a package, 1,200.00 a pallet', async ({ server, open }) => {
+test('Acceptance check 2: Offer and conversion, 1.20 a kg, 12.00 a package, 1,200.00 a pallet', async ({
+  server,
+  open,
+}) => {
   const { buyer, supplier } = await linkedPair(server);
   await publishOffer(supplier, { netWeightKg: 10, pricePerPackage: 12, packagesPerPallet: 100 });
   const page = await open(buyer);
@@ -46,7 +49,7 @@ test('check 2, offer and conversion: 1.20 a kg, 12.00 a package, 1,200.00 a pall
   await expectPrices(page, ['€1,200.00/pallet']);
 });
 
-test('check 3, compare: the offer at 1.05 comes first and is highlighted', async ({ server, open }) => {
+test('Acceptance check 3: Compare, the offer at 1.05 comes first and is highlighted', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
   await publishOffer(supplier, { netWeightKg: 10, pricePerPackage: 12 });
   await publishOffer(await secondSupplier(buyer), { netWeightKg: 20, pricePerPackage: 21 });
@@ -61,7 +64,7 @@ test('check 3, compare: the offer at 1.05 comes first and is highlighted', async
   await expectPrices(page, ['€21.00/package', '€12.00/package', '5.00\u00a0GBP/package']);
 });
 
-test('check 11, offline: Market shows the banner and Order is disabled', async ({ server, open }) => {
+test('Acceptance check 11: Offline, Market shows the banner and Order is disabled', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
   const offer = await publishOffer(supplier);
   const page = await open(buyer);

@@ -27,7 +27,7 @@ async function startThread(server) {
   return { ...pair, offer, path };
 }
 
-test('check 6, negotiation: the supplier proposes 11.00 for 40 and the buyer’s acceptance orders them', async ({
+test('Acceptance check 6: Negotiation, the supplier proposes 11.00 for 40 and the buyer’s acceptance orders them', async ({
   server,
   open,
 }) => {

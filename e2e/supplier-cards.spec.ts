@@ -15,7 +15,10 @@ async function twoColleagues(server, open) {
   return pages;
 }
 
-test('10. Shared card: a colleague sees an edited strategy note after refreshing', async ({ server, open }) => {
+test('Acceptance check 10: Shared card, a colleague sees an edited strategy note after refreshing', async ({
+  server,
+  open,
+}) => {
   const [a, b] = await twoColleagues(server, open);
   await press(a, 'Edit card');
   await field(a, 'Notes').fill('Push for 1.10 before Easter.');

@@ -37,7 +37,7 @@ async function bid(page, price) {
   await press(page, 'Submit bid');
 }
 
-test('check 7, tender: two suppliers bid, each sees only its own, and the award makes a linked order', async ({
+test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and the award makes a linked order', async ({
   server,
   open,
 }) => {
@@ -89,7 +89,7 @@ test('check 7, tender: two suppliers bid, each sees only its own, and the award 
   await expect(buying).toHaveURL(`/orders/${items[0].id}`);
 });
 
-test('check 8, late bid: after the deadline a bid fails with "Tender closed."', async ({ server, open }) => {
+test('Acceptance check 8: Late bid, after the deadline a bid fails with "Tender closed."', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
   const page = await open(supplier, '/tenders');
   await expect(shown(page, 'No tender invitations.')).toBeVisible();
