@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readCsvRows, readPdf } from '../server/test/documents';
 import { linkedPair, placeOrder, publishOffer } from './support/actors';
 import { downloadBy } from './support/downloads';
@@ -17,4 +18,20 @@ test('an order downloads as a PDF, and the list as CSV and XLSX', async ({ serve
   expect(readCsvRows(csv.bytes)).toMatchObject([{ 'Order number': order.number, 'Total ordered': '240.00' }]);
   await press(page, 'Export');
   expect((await downloadBy(page, /XLSX/)).name).toBe('Orders.xlsx');
+});
+
+test('a slow export says how far along it is, and can be stopped', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const offer = await publishOffer(supplier, { availablePackages: 1000 });
+  for (let count = 0; count < 300; count++) await placeOrder(buyer, offer, { packages: 1, note: randomBytes(150).toString('hex') });
+  const page = await open(buyer, '/buyer/orders');
+  await press(page, 'Export');
+  await expect(page.getByRole('dialog')).toContainText('Export 300 orders');
+  const network = await page.context().newCDPSession(page);
+  await network.send('Network.enable');
+  await network.send('Network.emulateNetworkConditions', { offline: false, latency: 0, downloadThroughput: 8000, uploadThroughput: -1 });
+  await page.getByRole('button', { name: /^CSV/ }).click();
+  await expect(page.getByRole('dialog')).toContainText(/[1-9]\d% downloaded/);
+  await press(page, 'Stop');
+  await expect(page.getByRole('button', { name: /^CSV/ })).toBeVisible();
 });

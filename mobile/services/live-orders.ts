@@ -21,6 +21,7 @@ export const orderKeys = {
   open: (side: Side) => [...ALL, 'open', side],
   choices: (side: Side) => [...ALL, 'choices', side],
   latest: (filters: OrderFilters) => [...ALL, 'latest', filters],
+  exportSize: (filters: OrderFilters) => [...ALL, 'export-size', filters],
   pages: (filters: OrderFilters) => [...PAGES, filters],
   summary: (filters: OrderFilters) => [...HISTORY, 'summary', filters],
   received: (productId: string) => [...HISTORY, 'received', productId],

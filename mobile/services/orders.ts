@@ -1,4 +1,5 @@
 import type { Side } from '@fruit/domain/accounts/roles';
+import type { ExportSize } from '@fruit/domain/orders/documents';
 import type { OrderChoices, OrderFilters, OrderSummary } from '@fruit/domain/orders/history';
 import type { OrderInput, StatusChange } from '@fruit/domain/orders/input';
 import type { Order } from '@fruit/domain/orders/schema';
@@ -12,6 +13,9 @@ export const getOrder = (id: string) => http.get<Order>(`/orders/${encodeURIComp
 
 export const getOrderSummary = (query: OrderFilters, signal?: AbortSignal) =>
   http.get<OrderSummary>('/orders/summary', { query, signal });
+
+export const getExportSize = (query: OrderFilters, signal: AbortSignal) =>
+  http.get<ExportSize>('/orders/export/size', { query, signal });
 
 export const getOrderChoices = (side: Side) => http.get<OrderChoices>('/orders/choices', { query: { side } });
 

@@ -1,7 +1,7 @@
 import { MAX_XLSX_ORDERS } from '@fruit/domain/orders/documents';
+import type { OrderFilters } from '@fruit/domain/orders/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading } from '@/components/data/Loading';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { DownloadProgress } from '@/components/files/DownloadProgress';
 import { FormError } from '@/components/form/FormError';
@@ -11,27 +11,18 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stack } from '@/components/ui/Stack';
 import { useOrderExport } from '@/hooks/documents/useOrderExport';
-import type { Query } from '@/services/http';
 import { useOnline } from '@/stores/connection';
 
-interface ExportProps {
-  /** The query of `GET /orders`. */
-  filter: Query;
-  /** How many orders it selects, where that is known. */
-  orders?: number;
-}
-
-function ExportDialog({ filter, orders = 0, onClose }: ExportProps & { onClose: () => void }) {
+function ExportDialog({ filter, onClose }: { filter: OrderFilters; onClose: () => void }) {
   const { t } = useTranslation('documents');
-  const { start, progress, cancel, failure } = useOrderExport(filter, onClose);
+  const { orders, start, progress, cancel, failure } = useOrderExport(filter, onClose);
   return (
-    <Dialog visible title={t('export.title')} onClose={onClose} dismissable={!progress}>
+    <Dialog visible title={orders === undefined ? t('export.title') : t('export.counted', { count: orders })} onClose={onClose} dismissable={!progress}>
       <AppText variant="small" color="secondary">
         {t('export.intro')}
       </AppText>
       {progress ? (
-        <Stack align="center">
-          <Loading small />
+        <Stack>
           <DownloadProgress progress={progress} />
           <Button variant="secondary" icon="stop" label={t('export.stop')} onPress={cancel} />
         </Stack>
@@ -41,7 +32,7 @@ function ExportDialog({ filter, orders = 0, onClose }: ExportProps & { onClose: 
             icon="table-chart"
             label={t('export.xlsx')}
             detail={t('export.xlsxHint', { max: MAX_XLSX_ORDERS })}
-            disabled={orders > MAX_XLSX_ORDERS}
+            disabled={(orders ?? 0) > MAX_XLSX_ORDERS}
             onPress={() => void start('xlsx')}
           />
           <MenuRow
@@ -57,14 +48,14 @@ function ExportDialog({ filter, orders = 0, onClose }: ExportProps & { onClose: 
   );
 }
 
-export function ExportButton(props: ExportProps) {
+export function ExportButton({ filter }: { filter: OrderFilters }) {
   const { t } = useTranslation('documents');
   const [isOpen, setOpen] = useState(false);
   const online = useOnline();
   return (
     <>
       <IconButton icon="file-download" label={t('export.open')} disabled={!online} onPress={() => setOpen(true)} />
-      {isOpen && <ExportDialog {...props} onClose={() => setOpen(false)} />}
+      {isOpen && <ExportDialog filter={filter} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -4,14 +4,14 @@ export default {
   page: 'Página',
   progress: {
     label: 'Descarga',
-    waiting: 'Preparando el archivo…',
-    received: '{{received}} MB recibidos…',
-    ofTotal: '{{received}} de {{total}} MB',
+    share: '{{percent}} descargado',
   },
   pdf: { label: 'PDF', describe: 'Obtener este pedido en PDF', fileName: 'Pedido {{number}}' },
   export: {
     open: 'Exportar',
     title: 'Exportar pedidos',
+    counted_one: 'Exportar {{count, number}} pedido',
+    counted_other: 'Exportar {{count, number}} pedidos',
     intro: 'Una fila por cada pedido que cumple su búsqueda y sus filtros, con sus cifras finales.',
     xlsx: 'Excel (XLSX)',
     xlsxHint: 'Para leer y sumar. Hasta {{max, number}} pedidos.',

@@ -4,14 +4,14 @@ export default {
   page: 'Page',
   progress: {
     label: 'Téléchargement',
-    waiting: 'Préparation du fichier…',
-    received: '{{received}} Mo reçus…',
-    ofTotal: '{{received}} sur {{total}} Mo',
+    share: 'Téléchargé à {{percent}}',
   },
   pdf: { label: 'PDF', describe: 'Obtenir cette commande en PDF', fileName: 'Commande {{number}}' },
   export: {
     open: 'Exporter',
     title: 'Exporter les commandes',
+    counted_one: 'Exporter {{count, number}} commande',
+    counted_other: 'Exporter {{count, number}} commandes',
     intro: 'Une ligne par commande retenue par votre recherche et vos filtres, avec ses chiffres définitifs.',
     xlsx: 'Excel (XLSX)',
     xlsxHint: 'Pour lire et additionner. Jusqu’à {{max, number}} commandes.',

@@ -18,7 +18,7 @@ export function OrdersScreen({ side }: { side: Side }) {
   const { tab } = state.filters;
   const awaitingMe = open.orders?.filter((order) => awaits(side, order)).length;
   return (
-    <Screen scroll={false} title={t('common:tabs.orders')} actions={<ExportButton filter={{ ...state.filters }} />}>
+    <Screen scroll={false} title={t('common:tabs.orders')} actions={<ExportButton filter={state.filters} />}>
       <View style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
         <Segmented
           label={t('common:tabs.orders')}

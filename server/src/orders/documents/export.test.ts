@@ -5,9 +5,11 @@ import { readSheet } from 'read-excel-file/node';
 import { expect, it, vi } from 'vitest';
 import { readCsvRows } from '../../../test/documents';
 import { useWorld } from '../../../test/world';
+import { newId } from '../../platform/ids';
+import { newOrderNumber } from '../create';
 
 // Still more than one page of the export.
-vi.mock('@fruit/domain/orders/documents', () => ({ MAX_XLSX_ORDERS: 1000 }));
+vi.mock('@fruit/domain/orders/documents', async (original) => ({ ...(await original()), MAX_XLSX_ORDERS: 1000 }));
 
 const world = useWorld();
 
@@ -163,18 +165,24 @@ it('gives a stranger the titles alone, and names a wrong format', async () => {
   expect(Object.keys((await stranger.get('/orders/export', { format: 'ods' })).body.fields)).toEqual(['format']);
 });
 
-it('refuses XLSX past its limit, where CSV goes on', async () => {
+/** One cancelled order, and as many open ones as an XLSX holds. */
+async function oneOrderTooMany() {
   const { buyer, supplier } = await world.pair();
   const { id } = await world.order(buyer, await world.offer(supplier));
   const { db } = world.services;
   const row = await db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-  const copies = Array.from({ length: MAX_XLSX_ORDERS }, (_, index) => ({
+  const copies = Array.from({ length: MAX_XLSX_ORDERS }, () => ({
     ...row,
-    id: `copy-${index}`,
-    number: `C${index}`,
+    id: newId(),
+    number: newOrderNumber(),
   }));
   await db.insertInto('orders').values(copies).execute();
   await db.updateTable('orders').set({ status: 'cancelled' }).where('id', '=', id).execute();
+  return buyer;
+}
+
+it('refuses XLSX past its limit, where CSV goes on', async () => {
+  const buyer = await oneOrderTooMany();
   expect(await sheetOf(buyer, { tab: 'open' })).toHaveLength(MAX_XLSX_ORDERS);
   const { status, body } = await buyer.get('/orders/export', { format: 'xlsx' });
   expect([status, body.code]).toEqual([422, 'too_many_rows_for_xlsx']);
@@ -185,4 +193,14 @@ it('refuses XLSX past its limit, where CSV goes on', async () => {
     .slice(1)
     .map((line) => line.split(',', 1)[0]);
   expect([numbers.length, new Set(numbers).size]).toEqual([MAX_XLSX_ORDERS + 1, MAX_XLSX_ORDERS + 1]);
+});
+
+it('tells beforehand how many orders an export holds, and about how long each file is', async () => {
+  const buyer = await oneOrderTooMany();
+  const { orders, bytes } = await buyer.ok.get('/orders/export/size', { tab: 'open' });
+  expect(orders).toBe(MAX_XLSX_ORDERS);
+  for (const format of ['csv', 'xlsx']) {
+    const { length } = await buyer.ok.get('/orders/export', { tab: 'open', format });
+    expect(Math.abs(bytes[format] / length - 1), format).toBeLessThan(0.15);
+  }
 });

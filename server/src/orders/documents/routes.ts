@@ -1,5 +1,6 @@
 import { idParams, language } from '@fruit/domain/fields';
 import { MIME_TYPES, SPREADSHEET_FORMATS } from '@fruit/domain/files';
+import { exportSize } from '@fruit/domain/orders/documents';
 import { orderFilters } from '@fruit/domain/orders/history';
 import { z } from 'zod';
 import type { Actor } from '../../platform/callers';
@@ -8,12 +9,13 @@ import type { Feature } from '../../platform/services';
 import { asSpreadsheet } from '../../platform/spreadsheets/send';
 import { presentOrder } from '../present';
 import { getOrder } from '../queries';
-import { orderTable } from './export';
+import { estimateExport, orderTable } from './export';
 import { orderPdf } from './pdf/order-pdf';
 import { readerIn } from './reader';
 
 const documentQuery = z.object({ language: language.optional().describe('The member’s own by default.') });
-const exportQuery = orderFilters.extend({ format: z.enum(SPREADSHEET_FORMATS).default('csv'), ...documentQuery.shape });
+const sizeQuery = orderFilters.extend(documentQuery.shape);
+const exportQuery = sizeQuery.extend({ format: z.enum(SPREADSHEET_FORMATS).default('csv') });
 
 const readerFor = (actor: Actor, query: z.output<typeof documentQuery>) =>
   readerIn(query.language ?? actor.language, actor.timeZone);
@@ -26,6 +28,12 @@ export const documentRoutes: Feature = (api, { db, publicUrl }) => {
       const table = await orderTable(db, actor.companyId, query, readerFor(actor, query));
       return asSpreadsheet(reply, query.format, table.title, table);
     },
+  );
+
+  api.get(
+    '/orders/export/size',
+    { schema: { querystring: sizeQuery, response: { 200: exportSize } } },
+    ({ actor, query }) => estimateExport(db, actor.companyId, query, readerFor(actor, query)),
   );
 
   api.get(

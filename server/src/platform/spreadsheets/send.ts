@@ -6,6 +6,9 @@ import type { Table } from './table';
 import { csvChunks } from './csv';
 import { xlsxChunks } from './xlsx';
 
+export const spreadsheetOf = <Row>(format: SpreadsheetFormat, table: Table<Row>): Readable =>
+  Readable.from(format === 'csv' ? csvChunks(table) : xlsxChunks(table), { objectMode: false });
+
 /** What a route returns to answer with `table` as a file. `name` has no extension. */
 export function asSpreadsheet<Row>(
   reply: Pick<FastifyReply, 'header'>,
@@ -13,6 +16,5 @@ export function asSpreadsheet<Row>(
   name: string,
   table: Table<Row>,
 ): Readable {
-  const content = Readable.from(format === 'csv' ? csvChunks(table) : xlsxChunks(table), { objectMode: false });
-  return asDownload(reply, name, MIME_TYPES[format], content);
+  return asDownload(reply, name, MIME_TYPES[format], spreadsheetOf(format, table));
 }

@@ -25,6 +25,7 @@ export const tradeOperations = [
   row('GET /orders/summary', ANY_MEMBER),
   row('GET /orders/choices', ANY_MEMBER),
   row('GET /orders/export', ANY_MEMBER, () => ({ query: { format: 'csv' } })),
+  row('GET /orders/export/size', ANY_MEMBER),
   row('GET /orders/:id', BOTH_PARTIES, about(anOrder)),
   row('GET /orders/:id/pdf', BOTH_PARTIES, about(anOrder)),
 
