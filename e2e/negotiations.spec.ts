@@ -1,4 +1,7 @@
+import { io } from 'socket.io-client';
+import { readPdf } from '../server/test/documents';
 import { linkedPair, placeOrder, publishOffer } from './support/actors';
+import { downloadBy } from './support/downloads';
 import { expect, press, shown, test } from './support/test';
 
 const messageBox = (page) => page.getByRole('textbox', { name: 'Message' });
@@ -20,8 +23,8 @@ async function propose(page, price, packages) {
   await press(page, 'Send proposal');
 }
 
-async function startThread(server) {
-  const pair = await linkedPair(server);
+async function startThread(server, terms?) {
+  const pair = await linkedPair(server, terms);
   const offer = await publishOffer(pair.supplier);
   const path = `/threads/${(await pair.buyer.post('/threads', { offerId: offer.id })).id}`;
   return { ...pair, offer, path };
@@ -55,6 +58,43 @@ test('Acceptance check 6: Negotiation, the supplier proposes 11.00 for 40 and th
   expect(items).toMatchObject([{ source: 'negotiation', pricePerPackage: 11, packages: 40, status: 'placed' }]);
   await press(buying, 'View order');
   await expect(buying).toHaveURL(`/orders/${items[0].id}`);
+});
+
+test('a negotiated order shows the price that this buyer was offered, and leads both sides to its thread', async ({
+  server,
+  open,
+}) => {
+  const { buyer, supplier, path } = await startThread(server, { priceAdjustmentPercent: 25 });
+  const [buying, selling] = [await open(buyer, path), await open(supplier, path)];
+  await propose(buying, '13.50', '40');
+  await press(selling, 'Accept');
+  await press(selling, 'Accept and order');
+  for (const page of [buying, selling]) {
+    await press(page, 'View order');
+    await expect(page.getByTestId('order-prices')).toContainText(/Offered.*€15\.00.*Agreed.*€13\.50.*-10%/);
+    const { text } = await readPdf((await downloadBy(page, 'Get this order as a PDF')).bytes);
+    expect(text).toMatch(/Price per package 13\.50 EUR.*Price before negotiation 15\.00 EUR/);
+    expect(text).not.toContain('12.00 EUR');
+    await press(page, 'Messages about this offer');
+    await expect(page).toHaveURL(path);
+    await expect(page.getByTestId('proposal').filter({ visible: true })).toContainText('Accepted');
+  }
+});
+
+test('Supplier home counts proposals past one page of them', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const socket = io(server.url, { transports: ['websocket'], auth: { token: buyer.token } });
+  const proposeOnNewOffer = async () => {
+    const { id } = await buyer.post('/threads', { offerId: (await publishOffer(supplier)).id });
+    await socket.emitWithAck('message:send', {
+      threadId: id,
+      kind: 'proposal',
+      proposalPrice: 11,
+      proposalPackages: 5,
+    });
+  };
+  await Promise.all(Array.from({ length: 101 }, proposeOnNewOffer)).finally(() => socket.close());
+  await expect((await open(supplier)).getByRole('tab', { name: 'Negotiations, 101' })).toBeVisible();
 });
 
 test('a counter-proposal expires the first, too many packages are refused, and a decline orders nothing', async ({

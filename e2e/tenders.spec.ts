@@ -5,7 +5,7 @@ import { expect, press, shown, test } from './support/test';
 const status = (page) => page.getByTestId('tender-status').filter({ visible: true });
 const card = (page) => page.getByTestId('tender-card').filter({ visible: true });
 const field = (page, label) => page.getByLabel(label, { exact: true });
-const inUtc = { timezoneId: 'UTC' };
+const SOON_MS = 20_000;
 
 async function fillTender(page, changes = {}) {
   const values = {
@@ -44,15 +44,11 @@ test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and
   const { buyer, supplier: first } = await linkedPair(server);
   const second = await newSupplier(server, { name: 'Agrumes du Cap' });
   await link(buyer, second);
-  const buying = await open(buyer, undefined, inUtc);
+  const buying = await open(buyer);
   await buying.getByTestId('stat-tenders-value').click();
   await press(buying, 'New tender');
   await buying.getByRole('button', { name: /^Product/ }).click();
-  await buying
-    .getByRole('dialog')
-    .getByRole('textbox')
-    .or(buying.getByRole('dialog').getByRole('searchbox'))
-    .fill('orange');
+  await buying.getByRole('dialog').getByRole('searchbox').fill('orange');
   await buying.getByRole('dialog').getByText('Orange', { exact: true }).first().click();
   await fillTender(buying);
   await press(buying, 'Invite all');
@@ -87,17 +83,29 @@ test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and
   ]);
   await press(buying, 'View order');
   await expect(buying).toHaveURL(`/orders/${items[0].id}`);
+
+  await press(cheap, 'View order');
+  for (const page of [buying, cheap]) {
+    await press(page, 'Open the tender');
+    await expect(page).toHaveURL(`/tenders/${items[0].tenderId}`);
+    await expect(status(page)).toHaveText('Awarded');
+  }
 });
 
 test('Acceptance check 8: Late bid, after the deadline a bid fails with "Tender closed."', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
-  const page = await open(supplier, '/tenders');
+  const page = await open(supplier);
+  // A phone that missed the news still shows the form.
+  await page.routeWebSocket(/socket\.io/, (phone) =>
+    phone.connectToServer().onMessage((frame) => String(frame).includes('tender:updated') || phone.send(frame)),
+  );
+  await page.goto('/tenders');
   await expect(shown(page, 'No tender invitations.')).toBeVisible();
-  const { id } = await launch(buyer, supplier, 10_000);
-  await card(page).click();
+  const { id } = await launch(buyer, supplier, SOON_MS);
+  await page.goto(`/tenders/${id}`);
   await field(page, 'Price per package').fill('11');
   await expect
-    .poll(async () => (await buyer.get(`/tenders/${id}`)).status, { timeout: 20_000, intervals: [500] })
+    .poll(async () => (await buyer.get(`/tenders/${id}`)).status, { timeout: 2 * SOON_MS, intervals: [500] })
     .toBe('closed');
 
   const answer = page.waitForResponse(/\/bids$/);
@@ -108,13 +116,52 @@ test('Acceptance check 8: Late bid, after the deadline a bid fails with "Tender 
   expect((await buyer.get(`/tenders/${id}`)).bids).toEqual([]);
 });
 
+test('at its deadline a tender closes on every screen that shows or counts it', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const [market, home] = [await open(buyer), await open(supplier, '/supplier/home?list=tenders')];
+  const detail = await open(supplier, '/tenders');
+  await expect(shown(detail, 'No tender invitations.')).toBeVisible();
+  await launch(buyer, supplier, SOON_MS);
+  await card(detail).click();
+  await expect(field(detail, 'Price per package')).toBeVisible();
+  await expect(market.getByTestId('stat-tenders-value')).toHaveText('1');
+  await expect(home.getByRole('tab', { name: 'Tender invitations, 1' })).toBeVisible();
+
+  for (const page of [detail, home]) await expect(status(page)).toHaveText('Closed', { timeout: 2 * SOON_MS });
+  await expect(shown(detail, 'Tender closed.')).toBeVisible();
+  await expect(market.getByTestId('stat-tenders-value')).toHaveText('0');
+  await expect(home.getByRole('tab', { name: 'Tender invitations, 0' })).toBeVisible();
+});
+
+test('Supplier home counts invitations past one page of them', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  await Promise.all(Array.from({ length: 101 }, () => launch(buyer, supplier, HOUR_MS)));
+  await expect((await open(supplier)).getByRole('tab', { name: 'Tender invitations, 101' })).toBeVisible();
+});
+
+test('an award after the delivery window warns that the order is for today', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const { id } = await launch(buyer, supplier, HOUR_MS);
+  await supplier.post(`/tenders/${id}/bids`, { pricePerPackage: 11, packages: 100 });
+  const page = await open(buyer, `/tenders/${id}`);
+  await press(page, 'Award');
+  await expect(page.getByRole('dialog')).toContainText('Delivery: ');
+  await page.clock.setSystemTime(`${inDays(6)}T12:00Z`);
+  await page.reload();
+  await press(page, 'Award');
+  await expect(page.getByRole('dialog')).toContainText('The delivery window has passed');
+});
+
 test('a draft is checked, saved, edited, launched and cancelled', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
-  const page = await open(buyer, '/tenders/new?productId=orange', inUtc);
+  const page = await open(buyer, '/tenders/new?productId=orange');
   await fillTender(page, { 'Delivery until': inDays(2), 'Deadline for bids': `${inDays(-1)}T10:00` });
   await press(page, 'Launch tender');
   for (const text of ['Must be in the future.', /window must end on or after/, 'Invite at least one supplier.'])
     await expect(shown(page, text)).toBeVisible();
+
+  await fillTender(page, { 'Deadline for bids': `${inDays(6)}T10:00` });
+  await expect(shown(page, 'The deadline must not be after the last day of delivery.')).toBeVisible();
 
   await fillTender(page);
   await press(page, 'Save as draft');

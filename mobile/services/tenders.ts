@@ -8,6 +8,9 @@ const pathOf = (id: string) => `/tenders/${encodeURIComponent(id)}`;
 export const listTenders = (query: Partial<TenderQuery>, signal: AbortSignal) =>
   http.get<Page<Tender>>('/tenders', { query, signal });
 
+export const countAwaitingTenders = async (signal: AbortSignal) =>
+  (await http.all<Tender>('/tenders', { query: { only: 'awaiting' }, signal })).length;
+
 export const getTender = (id: string, signal: AbortSignal) => http.get<Tender>(pathOf(id), { signal });
 
 export const createTender = (input: TenderInput, idempotencyKey: string) =>

@@ -1,3 +1,4 @@
+import type { Side } from '@fruit/domain/accounts/roles';
 import {
   roomOf,
   type MessageInput,
@@ -12,6 +13,9 @@ import { realtime } from './realtime';
 
 export const listThreads = (query: Partial<ThreadQuery>, signal: AbortSignal) =>
   http.get<Page<Thread>>('/threads', { query, signal });
+
+export const countAwaitingThreads = async (side: Side, signal: AbortSignal) =>
+  (await http.all<Thread>('/threads', { query: { side, only: 'awaiting' }, signal })).length;
 
 export const getThread = (id: string, signal: AbortSignal) =>
   http.get<ThreadDetail>(`/threads/${encodeURIComponent(id)}`, { signal });

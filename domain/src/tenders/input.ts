@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SIDES } from '../accounts/roles';
+import { todayIn } from '../dates';
 import type { FieldIssues } from '../errors/codes';
 import * as field from '../fields';
 import { MAX_PACKAGES } from '../limits';
@@ -36,12 +37,16 @@ export interface TenderContext {
 /** The rules between fields and against the clock. A draft may still lack invitees. Empty when all is well. */
 export function tenderIssues(input: TenderInput, { now, timeZone }: TenderContext): FieldIssues {
   const issues: FieldIssues = {};
-  if (Date.parse(input.deadline) <= now) issues.deadline = { code: 'not_in_future' };
   const windowIssue =
     input.deliveryTo < input.deliveryFrom
       ? { code: 'window_ends_before_start' as const }
       : calendarIssue(input.deliveryTo, timeZone, now);
   if (windowIssue) issues.deliveryTo = windowIssue;
+  const deadline = Date.parse(input.deadline);
+  if (deadline <= now) issues.deadline = { code: 'not_in_future' };
+  else if (!windowIssue && todayIn(timeZone, deadline) > input.deliveryTo) {
+    issues.deadline = { code: 'deadline_after_window' };
+  }
   if (input.status === 'open' && input.invitedSupplierIds.length === 0) {
     issues.invitedSupplierIds = { code: 'invitee_required' };
   }

@@ -1,12 +1,11 @@
 import type { Side } from '@fruit/domain/accounts/roles';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataList } from '@/components/data/DataList';
 import { useThreads } from '@/hooks/negotiations/useThreads';
 import { ThreadCard } from './ThreadCard';
 
 /** Goes in a `<Screen scroll={false}>`. */
-export function ThreadList({ side, header }: { side: Side; header?: ReactNode }) {
+export function ThreadList({ side }: { side: Side }) {
   const { t } = useTranslation('negotiations');
   const threads = useThreads(side);
   return (
@@ -14,7 +13,6 @@ export function ThreadList({ side, header }: { side: Side; header?: ReactNode })
       grid
       query={threads}
       items={threads.items}
-      header={header}
       keyOf={(thread) => thread.id}
       renderItem={(thread) => <ThreadCard thread={thread} side={side} />}
       empty={{ icon: 'forum', title: t('empty.title'), message: t(`empty.${side}`) }}

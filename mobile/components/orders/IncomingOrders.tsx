@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataList } from '@/components/data/DataList';
 import { useIncomingOrders } from '@/hooks/orders/useIncomingOrders';
@@ -7,7 +6,7 @@ import { OrderCard } from './OrderCard';
 import { StepDialog } from './StepDialog';
 
 /** The orders that the supplier has yet to answer. It goes in a `<Screen scroll={false}>`. */
-export function IncomingOrders({ header }: { header?: ReactNode }) {
+export function IncomingOrders() {
   const { t } = useTranslation('orders');
   const query = useIncomingOrders();
   const steps = useOrderSteps();
@@ -17,7 +16,6 @@ export function IncomingOrders({ header }: { header?: ReactNode }) {
         grid
         query={query}
         items={query.items}
-        header={header}
         keyOf={({ id }) => id}
         renderItem={(order) => <OrderCard order={order} side="supplier" steps={steps} />}
         empty={{ icon: 'move-to-inbox', title: t('empty.incoming'), message: t('empty.supplierHint') }}

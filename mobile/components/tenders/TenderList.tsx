@@ -1,13 +1,12 @@
 import type { Side } from '@fruit/domain/accounts/roles';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataList } from '@/components/data/DataList';
 import { useTenders } from '@/hooks/tenders/useTenders';
 import { TenderCard } from './TenderCard';
 
 /** A buyer's tenders or a supplier's invitations. Goes in a `<Screen scroll={false}>`. */
-export function TenderList({ side, header }: { side: Side; header?: ReactNode }) {
+export function TenderList({ side }: { side: Side }) {
   const { t } = useTranslation('tenders');
   const tenders = useTenders(side);
   return (
@@ -15,7 +14,6 @@ export function TenderList({ side, header }: { side: Side; header?: ReactNode })
       grid
       query={tenders}
       items={tenders.items}
-      header={header}
       keyOf={(tender) => tender.id}
       renderItem={(tender) => <TenderCard tender={tender} side={side} />}
       empty={{ icon: 'gavel', title: t(`empty.${side}.title`), message: t(`empty.${side}.message`) }}

@@ -1,3 +1,4 @@
+import type { Side } from '@fruit/domain/accounts/roles';
 import type { Message } from '@fruit/domain/negotiations/schema';
 import type { Page } from '@fruit/domain/paging';
 import type { InfiniteData } from '@tanstack/react-query';
@@ -5,7 +6,8 @@ import { queryClient } from '@/services/query-client';
 
 export const threadKeys = {
   all: ['threads'],
-  lists: ['threads', 'list'],
+  list: (side: Side) => ['threads', 'list', side],
+  awaiting: (side: Side) => ['threads', 'awaiting', side],
   detail: (id: string) => ['threads', 'detail', id],
   messages: (id: string) => ['threads', 'messages', id],
 };

@@ -1,17 +1,25 @@
 import type { Side } from '@fruit/domain/accounts/roles';
-import type { ThreadQuery } from '@fruit/domain/negotiations/input';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useInvalidateOn } from '@/hooks/useInvalidateOn';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { listThreads } from '@/services/threads';
+import { countAwaitingThreads, listThreads } from '@/services/threads';
 import { threadKeys } from './thread-cache';
 
-export function useThreads(side: Side, only: ThreadQuery['only'] = 'started') {
-  const queryKey = [...threadKeys.lists, side, only];
+function useLiveKey(queryKey: QueryKey): QueryKey {
   useInvalidateOn('message:new', queryKey);
   useInvalidateOn('proposal:changed', queryKey);
   useInvalidateOn('link:updated', queryKey);
-  return usePagedQuery(queryKey, (cursor, signal) => listThreads({ side, only, cursor }, signal));
+  return queryKey;
 }
 
-/** How many proposals wait for this side's answer, up to a page of them. */
-export const useAwaitingProposalCount = (side: Side): number => useThreads(side, 'awaiting').items.length;
+export const useThreads = (side: Side) =>
+  usePagedQuery(useLiveKey(threadKeys.list(side)), (cursor, signal) =>
+    listThreads({ side, only: 'started', cursor }, signal),
+  );
+
+/** How many proposals wait for this side's answer. */
+export const useAwaitingProposalCount = (side: Side): number | undefined =>
+  useQuery({
+    queryKey: useLiveKey(threadKeys.awaiting(side)),
+    queryFn: ({ signal }) => countAwaitingThreads(side, signal),
+  }).data;

@@ -84,6 +84,8 @@ export default {
     action: 'Award',
     title: 'Award this bid?',
     message: 'This closes the tender and orders {{packages}} at {{price}} from {{supplier}}: {{total}} in all.',
+    delivery: 'Delivery: {{date}}',
+    afterWindow: 'The delivery window has passed, so the order is for today, {{date}}.',
     confirm: 'Award and order',
     done: 'Tender awarded and order placed.',
   },

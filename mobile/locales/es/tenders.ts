@@ -87,6 +87,8 @@ export default {
     title: '¿Adjudicar a esta puja?',
     message:
       'Se cerrará la licitación y se creará un pedido de {{packages}} a {{price}} con {{supplier}}: {{total}} en total.',
+    delivery: 'Entrega: {{date}}',
+    afterWindow: 'El periodo de entrega ya ha pasado: el pedido es para hoy ({{date}}).',
     confirm: 'Adjudicar',
     done: 'Licitación adjudicada y pedido realizado.',
   },

@@ -87,6 +87,8 @@ export default {
     title: 'Retenir cette réponse ?',
     message:
       'Cela clôt l’appel d’offres et commande {{packages}} à {{price}} chez {{supplier}}, soit {{total}} au total.',
+    delivery: 'Livraison : {{date}}',
+    afterWindow: 'La période de livraison est passée : la commande est pour aujourd’hui ({{date}}).',
     confirm: 'Attribuer',
     done: 'Appel d’offres attribué et commande passée.',
   },

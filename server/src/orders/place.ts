@@ -20,7 +20,7 @@ interface OfferOrder extends Pick<Agreement, 'id' | 'by' | 'packages' | 'referen
   source: 'direct' | 'negotiation';
   /** Without one, the price that this buyer is offered. */
   pricePerPackage?: number;
-  /** Without one, or with one that has passed, the supplier's first delivery day after today. */
+  /** The caller has checked it. Without one, the supplier's first delivery day after today. */
   deliveryDate?: string;
   /** Sees the offer while it is locked, and throws to refuse the order. */
   check?(offer: OfferDetail): void;
@@ -63,10 +63,7 @@ export async function orderFromOffer(
     link: { buyer_company_id: buyerCompanyId, supplier_company_id: supplierCompanyId, terms: toJsonText(terms) },
     goods: orderedGoodsOf(offer),
     pricePerPackage: wanted.pricePerPackage ?? offer.pricePerPackage,
-    deliveryDate:
-      wanted.deliveryDate && wanted.deliveryDate >= today
-        ? wanted.deliveryDate
-        : deliveryDayFrom(terms, addDays(today, 1)),
+    deliveryDate: wanted.deliveryDate ?? deliveryDayFrom(terms, addDays(today, 1)),
   };
   return createOrder(tx, agreement, context);
 }

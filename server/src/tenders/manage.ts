@@ -83,6 +83,6 @@ export async function cancelTendersOfCompany(tx: Tx, companyId: string): Promise
     .updateTable('tenders')
     .set({ status: 'cancelled' })
     .where('buyer_company_id', '=', companyId)
-    .where('status', 'in', ['draft', 'open'])
+    .where('status', 'in', ['draft', 'open', 'closed'])
     .execute();
 }

@@ -34,6 +34,7 @@ describe('launching a tender', () => {
     const stranger = await world.company();
     for (const [fields, name, code] of [
       [{ deadline: new Date(Date.now() - 1000).toISOString() }, 'deadline', 'not_in_future'],
+      [{ deadline: `${world.dateIn(5)}T00:00:00Z` }, 'deadline', 'deadline_after_window'],
       [{ deliveryTo: world.dateIn(1) }, 'deliveryTo', 'window_ends_before_start'],
       [{ deliveryFrom: world.dateIn(-3), deliveryTo: world.dateIn(-2) }, 'deliveryTo', 'delivery_in_past'],
       [{ invitedSupplierIds: [] }, 'invitedSupplierIds', 'invitee_required'],
@@ -44,6 +45,29 @@ describe('launching a tender', () => {
       expect([status, body.fieldIssues]).toEqual([422, { [name]: { code } }]);
     }
     expect(await buyer.all('/tenders')).toEqual([]);
+  });
+
+  it('takes a deadline until the end of the last delivery day, where the buyer is', async () => {
+    const [buyer, supplier] = [await world.company({ timeZone: 'America/Lima' }), await world.company()];
+    await world.link(buyer, supplier);
+    const statusAt = async (time) =>
+      (await buyer.post('/tenders', tenderFields(world, [supplier], { deadline: `${world.dateIn(5)}T${time}:00Z` })))
+        .status;
+    expect([await statusAt('04:59'), await statusAt('05:00')]).toEqual([201, 422]);
+  });
+
+  it('tells the buyer and the invitees once that the deadline has come, and can still be awarded', async () => {
+    const { buyer, first, second, tender, bid, award } = await tendering(world);
+    const winning = await bid(first, 11);
+    const sockets = await Promise.all([buyer, first, second].map((member) => member.connect()));
+    onTestFinished(() => sockets.forEach((socket) => socket.close()));
+    const heard = () => sockets.map((socket) => socket.received('tender:updated'));
+    world.clock.advance(HOUR_MS);
+    await world.runJobs();
+    await world.runJobs();
+    await expect.poll(heard).toEqual(Array(3).fill([{ id: tender.id }]));
+    expect((await bid(second, 10)).body.message).toBe('Tender closed.');
+    expect((await award(winning)).body.status).toBe('awarded');
   });
 
   it('happens once for one key, and lists newest first', async () => {

@@ -13,8 +13,8 @@ export interface TenderRow {
   deadline: number;
   currency: string;
   target_price: number | null;
-  /** `closed` is never stored: it is `open` past the deadline. */
-  status: Exclude<TenderStatus, 'closed'>;
+  /** `open` past the deadline counts as `closed`, which a job stores a moment later. */
+  status: TenderStatus;
   /** Null for a draft, also a cancelled one, which its invitees never see. */
   launched_at: number | null;
   awarded_bid_id: string | null;
