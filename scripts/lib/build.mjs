@@ -5,11 +5,13 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from './expo.mjs';
 import { fingerprint } from './fingerprint.mjs';
-import { announce, CommandFailed, readJson, root } from './run.mjs';
+import { announce, CommandFailed, root } from './run.mjs';
 
 export const serverEntry = join(root, 'dist/server/main.js');
 
 const COMMON_INPUTS = ['domain/src', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs'];
+// Native code, libraries that read their own files, and large ones that are loaded on first use.
+const UNBUNDLED = ['better-sqlite3', 'pdfkit', 'nodemailer', 'file-type', 'read-excel-file'];
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico)$/;
 // Level 11 takes some fifty times as long, for files about a tenth smaller.
 const BROTLI_LEVEL = 6;
@@ -29,13 +31,12 @@ async function buildIfStale(name, inputs, make) {
   await writeFile(stamp, inputs);
 }
 
-/** Bundles the server and `domain`; the root manifest's dependencies stay outside. */
+/** Bundles the server with its libraries: loading their files one by one takes most of a second. */
 export function buildServer() {
   return buildIfStale('server', fingerprint([...COMMON_INPUTS, 'server/src', 'package.json']), async (outdir) => {
     announce('Building the server.');
     // Imported late, because this module is loaded before anything is installed.
     const esbuild = await import('esbuild');
-    const { dependencies } = /** @type {{ dependencies: object }} */ (readJson('package.json'));
     try {
       await esbuild.build({
         absWorkingDir: root,
@@ -46,7 +47,9 @@ export function buildServer() {
         platform: 'node',
         format: 'esm',
         target: 'node20.19',
-        external: Object.keys(dependencies),
+        external: UNBUNDLED,
+        // CommonJS libraries call it for Node's own modules.
+        banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
       });
     } catch {
       throw new CommandFailed('The server did not build: see the errors above.');
