@@ -1,8 +1,6 @@
 import { newAddress } from './support/actors';
-import { choose, setUpCompanyOnScreen, signInOnScreen } from './support/flows';
-import { expect, openTab, press, test } from './support/test';
-
-const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+import { choose, fill, setUpCompanyOnScreen, signInOnScreen } from './support/flows';
+import { expect, openTab, press, test, visible } from './support/test';
 
 test('a first trade, on screen from sign-in to Finished, outlasts a restart', async ({
   server,
@@ -33,13 +31,12 @@ test('a first trade, on screen from sign-in to Finished, outlasts a restart', as
     await press(page, 'Create an offer');
     await choose(page, 'Product', 'Orange');
     await choose(page, 'Origin', 'Spain');
-    const fields = {
+    await fill(page, {
       'Net weight': '15',
       'Packages per pallet': '80',
       'Price per package': price,
       'Available packages': '960',
-    };
-    for (const [label, value] of Object.entries(fields)) await page.getByRole('textbox', { name: label }).fill(value);
+    });
     await press(page, 'Publish');
     await expect(visible(buyer, 'offer-row').filter({ hasText: name })).toBeVisible();
     return page;

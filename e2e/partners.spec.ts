@@ -8,12 +8,11 @@ import {
   placeOrder,
   publishOffer,
 } from './support/actors';
-import { choose, setUpCompanyOnScreen, signInOnScreen } from './support/flows';
-import { expect, openTab, press, shown, test } from './support/test';
+import { choose, fill, setUpCompanyOnScreen, signInOnScreen } from './support/flows';
+import { expect, field, openTab, press, shown, test, visible } from './support/test';
 
-const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
-const cards = (page) => page.getByTestId('company-card').filter({ visible: true });
-const offerRows = (page) => page.getByTestId('offer-row').filter({ visible: true });
+const cards = (page) => visible(page, 'company-card');
+const offerRows = (page) => visible(page, 'offer-row');
 
 test('a pasted invitation leads to the invitee’s first offer on the inviter’s open Market', async ({
   server,
@@ -45,13 +44,12 @@ test('a pasted invitation leads to the invitee’s first offer on the inviter’
 
   await press(page, 'Create an offer');
   await choose(page, 'Product', 'Lemon');
-  const offer = {
+  await fill(page, {
     'Net weight': '15',
     'Packages per pallet': '70',
     'Price per package': '18',
     'Available packages': '140',
-  };
-  for (const [label, value] of Object.entries(offer)) await page.getByRole('textbox', { name: label }).fill(value);
+  });
   await choose(page, 'Origin', 'Spain');
   await press(page, 'Publish');
   await expect(offerRows(market)).toContainText([/Huerta Ruiz.*1\.20/]);
@@ -207,7 +205,7 @@ test('a partner’s page adds up the trade, and leads to that partner’s offers
     .getByTestId('partner-trade')
     .getByRole('button', { name: /Orders/ })
     .click();
-  await expect(page.getByTestId('order-card').filter({ visible: true })).toHaveCount(2);
+  await expect(visible(page, 'order-card')).toHaveCount(2);
 });
 
 test('signing in without the mailed link still opens the invitation', async ({ server, open }) => {

@@ -1,7 +1,6 @@
 import { linkedPair, newColleague } from './support/actors';
-import { expect, press, shown, test } from './support/test';
+import { expect, field, press, shown, test } from './support/test';
 
-const field = (page, label) => page.getByLabel(label, { exact: true });
 const card = (page) => page.getByTestId('supplier-card');
 
 async function twoColleagues(server, open) {

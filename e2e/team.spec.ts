@@ -1,4 +1,4 @@
-import { newAddress, newBuyer, newColleague } from './support/actors';
+import { newAddress, newBuyer, newColleague, signIn } from './support/actors';
 import { signInOnScreen } from './support/flows';
 import { expect, press, shown, test } from './support/test';
 
@@ -15,6 +15,8 @@ test('an invited colleague joins, gets another role at once, and is signed out w
   await press(admin, 'Invite a colleague');
   await admin.getByLabel('E-mail').fill(email);
   await admin.getByLabel('Role', { exact: true }).selectOption({ label: 'Supplier' });
+  await press(admin, 'Close');
+  await press(admin, 'Keep editing');
   await press(admin, 'Send invitation');
   await expect(admin.getByTestId('invite')).toContainText(email);
 
@@ -33,6 +35,23 @@ test('an invited colleague joins, gets another role at once, and is signed out w
   await admin.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await expect(cardOf(admin, email)).toHaveCount(0);
   await expect(colleague).toHaveURL('/sign-in');
+});
+
+test('a team invitation can be declined, by a newcomer and by a member of another company', async ({
+  server,
+  open,
+}) => {
+  const admin = await newBuyer(server, { name: 'Primeurs Réunis' });
+  for (const [invitee, path] of [
+    [await signIn(server), '/'],
+    [await newBuyer(server), '/team'],
+  ]) {
+    await admin.post('/invites', { email: invitee.email, role: 'buyer' });
+    const page = await open(invitee, path);
+    await press(page, 'Decline');
+    await expect(shown(page, 'Primeurs Réunis')).toHaveCount(0);
+    expect((await admin.get('/invites')).items).toEqual([]);
+  }
 });
 
 test('the last admin is told why they cannot leave or step down, and a colleague can leave', async ({

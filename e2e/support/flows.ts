@@ -1,21 +1,30 @@
 import type { Page } from '@playwright/test';
 import type { RunningServer } from './server';
-import { press } from './test';
+import { field, press } from './test';
+
+/** Types each value into the field with that label. */
+export async function fill(page: Page, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+export async function chooseFile(page: Page, name: string, content: string | Buffer, button = 'Choose a file') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+  const mimeType = name.endsWith('.pdf') ? 'application/pdf' : 'text/csv';
+  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
 
 /** From the Sign-in screen, as a person does it. */
 export async function signInOnScreen(page: Page, server: RunningServer, email: string) {
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await field(page, 'E-mail').fill(email);
   await press(page, 'Sign in');
-  await page.getByLabel('Code', { exact: true }).fill(await server.signInCode(email));
+  await field(page, 'Code').fill(await server.signInCode(email));
   await press(page, 'Sign in');
 }
 
 export async function setUpCompanyOnScreen(page: Page, name: string, type = 'Wholesaler') {
   await page.getByLabel('Company name').fill(name);
   await page.getByLabel('Type', { exact: true }).selectOption({ label: type });
-  await page.getByRole('button', { name: /^Country/ }).click();
-  await page.getByRole('dialog').locator('input').fill('Spain');
-  await page.getByRole('dialog').getByText('Spain', { exact: true }).click();
+  await choose(page, 'Country', 'Spain');
   await press(page, 'Create company');
 }
 

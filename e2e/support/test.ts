@@ -63,6 +63,10 @@ export const test = base.extend<TestFixtures & { allowedErrors: RegExp[] }, Work
 /** Screens under the current one stay in the page, hidden, so text is looked for among what shows. */
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
+export const visible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+
+export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+
 export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
 
 export const openTab = (page: Page, name: string) =>

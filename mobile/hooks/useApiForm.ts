@@ -55,7 +55,8 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
     },
   });
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
-  const leaveGuard = useLeaveGuard(askBeforeLeaving && isDirty);
+  const unsaved = askBeforeLeaving && isDirty;
+  const leaveGuard = useLeaveGuard(unsaved);
 
   useEffect(() => form.watch((_values, { type }) => type === 'change' && setMessage(undefined)).unsubscribe, [form]);
 
@@ -115,7 +116,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
     };
   }
 
-  return { form, control: form.control, field, submit, submitting: isSubmitting, message, setMessage };
+  return { form, control: form.control, field, submit, submitting: isSubmitting, unsaved, message, setMessage };
 }
 
 const hasField = (values: FieldValues, name: string) =>

@@ -1,26 +1,24 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { confirm } from '@/stores/confirm';
+import { i18n } from '@/locales/i18n';
+import { confirm, type Question } from '@/stores/confirm';
+
+export const discardQuestion = (): Question => ({
+  title: i18n.t('discard.title'),
+  message: i18n.t('discard.message'),
+  confirmLabel: i18n.t('discard.confirm'),
+  cancelLabel: i18n.t('discard.cancel'),
+  danger: true,
+});
 
 /** Asks before the screen is left while it holds unsaved input. Call `release` just before leaving after a save. */
 export function useLeaveGuard(unsaved: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const mayLeave =
-      released.current ||
-      (await confirm({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-        danger: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (released.current || (await confirm(discardQuestion()))) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -15,3 +15,4 @@ export const revokeInvite = (id: string) => http.delete(`/invites/${id}`);
 
 /** The account is read again after a refusal too, since the invitation may have been revoked. */
 export const acceptInvite = (id: string) => http.post<Member>(`/invites/${id}/accept`).finally(refreshAccount);
+export const declineInvite = (id: string) => http.post(`/invites/${id}/decline`).finally(refreshAccount);

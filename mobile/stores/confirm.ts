@@ -5,6 +5,7 @@ export interface Question {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** For what cannot be undone: a warning sign and a red button. */
   danger?: boolean;
 }
 

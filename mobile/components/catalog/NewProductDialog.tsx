@@ -1,7 +1,6 @@
 import { PRODUCT_CATEGORIES } from '@fruit/domain/catalog/categories';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/dialogs/Dialog';
-import { FormActions } from '@/components/form/FormActions';
+import { FormDialog } from '@/components/dialogs/FormDialog';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { AppText } from '@/components/ui/AppText';
@@ -21,20 +20,11 @@ interface NewProductDialogProps {
 export function NewProductDialog({ typedName, onChoose, onClose }: NewProductDialogProps) {
   const { t } = useTranslation('catalog');
   const productName = useProductName();
-  const { control, similar, exists, submit, submitting, message } = useNewProduct(typedName, onChoose);
+  const form = useNewProduct(typedName, onChoose);
+  const { control, similar, exists } = form;
   const categories = PRODUCT_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
-  const actions = (
-    <FormActions
-      onSubmit={submit}
-      onCancel={onClose}
-      submitLabel={t('add.submit')}
-      busy={submitting}
-      disabled={exists}
-      error={message}
-    />
-  );
   return (
-    <Dialog visible title={t('add.title')} onClose={onClose} footer={actions}>
+    <FormDialog title={t('add.title')} form={form} submitLabel={t('add.submit')} disabled={exists} onClose={onClose}>
       <TextField control={control} name="name" label={t('add.name')} hint={t('add.hint')} required />
       {similar.length > 0 && (
         <Stack gap="xs">
@@ -56,6 +46,6 @@ export function NewProductDialog({ typedName, onChoose, onClose }: NewProductDia
         placeholder={t('add.chooseCategory')}
         required
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -9,6 +9,7 @@ import { useRefresh } from '@/hooks/kit/useRefresh';
 import { useOnline } from '@/stores/connection';
 import { makeStyles, useIsWide, useTheme } from '@/styles/theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { ListCell } from './ListCell';
 import { Loading } from './Loading';
 import { OfflineBanner } from './OfflineBanner';
 import { MissingData, type QueryStatus } from './QueryState';
@@ -70,6 +71,7 @@ export function DataList<Item>(props: DataListProps<Item>) {
         data={items}
         numColumns={columns}
         keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
         renderItem={({ item, index }) =>
           flush ? renderItem(item, index) : <View style={styles.cell}>{renderItem(item, index)}</View>
         }

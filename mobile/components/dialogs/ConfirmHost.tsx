@@ -7,7 +7,6 @@ export function ConfirmHost() {
   if (!pending) return null;
   return (
     <ConfirmDialog
-      visible
       {...pending.question}
       onConfirm={() => answerQuestion(true)}
       onCancel={() => answerQuestion(false)}

@@ -4,12 +4,14 @@ import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Stack';
 import { FormError } from './FormError';
 
-interface FormActionsProps {
+export interface FormActionsProps {
   onSubmit: () => void;
   /** Goes back by default. */
   onCancel?: () => void;
   submitLabel?: string;
   cancelLabel?: string;
+  /** For what cannot be undone: a red button. */
+  danger?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Shown above the buttons. */
@@ -24,6 +26,7 @@ export function FormActions({
   onCancel = leave,
   submitLabel,
   cancelLabel,
+  danger,
   busy,
   disabled,
   error,
@@ -34,7 +37,14 @@ export function FormActions({
       <FormError message={error} />
       <Row gap="md" align="stretch">
         <Button flex={1} variant="secondary" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />
-        <Button flex={2} label={submitLabel ?? t('actions.save')} busy={busy} disabled={disabled} onPress={onSubmit} />
+        <Button
+          flex={2}
+          variant={danger ? 'danger' : 'primary'}
+          label={submitLabel ?? t('actions.save')}
+          busy={busy}
+          disabled={disabled}
+          onPress={onSubmit}
+        />
       </Row>
     </Stack>
   );

@@ -1,7 +1,6 @@
 import type { Message, ThreadDetail } from '@fruit/domain/negotiations/schema';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/dialogs/Dialog';
-import { FormActions } from '@/components/form/FormActions';
+import { FormDialog } from '@/components/dialogs/FormDialog';
 import { MomentField } from '@/components/form/MomentField';
 import { NumberField } from '@/components/form/NumberField';
 import { Notice } from '@/components/ui/Notice';
@@ -18,24 +17,17 @@ interface ProposalDialogProps {
 export function ProposalDialog({ thread, openProposal, onClose }: ProposalDialogProps) {
   const { t } = useTranslation(['negotiations', 'common']);
   const online = useOnline();
-  const { form, control, submit, submitting, message } = useProposalForm(thread, openProposal, onClose);
+  const proposal = useProposalForm(thread, openProposal, onClose);
+  const { form, control } = proposal;
   const [price, packages] = form.watch(['proposalPrice', 'proposalPackages']);
   const { currency, netWeightKg } = thread.goods;
   return (
-    <Dialog
-      visible
+    <FormDialog
       title={t('propose')}
+      form={online ? proposal : { ...proposal, message: t('common:failures.offline') }}
+      submitLabel={t('sendProposal')}
+      disabled={!online}
       onClose={onClose}
-      footer={
-        <FormActions
-          submitLabel={t('sendProposal')}
-          onSubmit={submit}
-          onCancel={onClose}
-          busy={submitting}
-          disabled={!online}
-          error={online ? message : t('common:failures.offline')}
-        />
-      }
     >
       <NumberField control={control} name="proposalPrice" label={t('pricePerPackage')} suffix={currency} required />
       <NumberField
@@ -49,6 +41,6 @@ export function ProposalDialog({ thread, openProposal, onClose }: ProposalDialog
       <DealPreview price={price} packages={packages} netWeightKg={netWeightKg} currency={currency} />
       <MomentField control={control} name="deliveryDate" label={t('deliveryDate')} hint={t('deliveryDateHint')} />
       {openProposal && <Notice message={t('replacesOpen')} />}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -2,7 +2,7 @@ import type { Order } from '@fruit/domain/orders/schema';
 import { TRANSITIONS } from '@fruit/domain/orders/status';
 import { useTranslation } from 'react-i18next';
 import { SummaryStrip } from '@/components/data/SummaryStrip';
-import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { FormDialog } from '@/components/dialogs/FormDialog';
 import { NumberField } from '@/components/form/NumberField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
@@ -23,21 +23,19 @@ interface StepFormProps {
 function StepForm({ order, step, onClose }: StepFormProps) {
   const { t } = useTranslation(['orders', 'common']);
   const online = useOnline();
-  const { control, submit, submitting, message, isShort, finalTotal } = useStepForm(order, step, onClose);
+  const form = useStepForm(order, step, onClose);
+  const { control, isShort, finalTotal } = form;
   const { releasesStock } = TRANSITIONS[step];
   const noteLabel = isShort ? 'shortfallReason' : releasesStock ? 'reason' : 'note';
   return (
-    <ConfirmDialog
-      visible
+    <FormDialog
       title={t(`step.${step}.title`, { number: order.number })}
-      confirmLabel={t(`step.${step}.confirm`)}
+      form={form}
+      submitLabel={t(`step.${step}.confirm`)}
       cancelLabel={t('common:actions.back')}
       danger={releasesStock}
-      busy={submitting}
       disabled={!online}
-      error={message}
-      onConfirm={submit}
-      onCancel={onClose}
+      onClose={onClose}
     >
       <AppText variant="label">{dotted(goodsName(order), quantityText(order))}</AppText>
       <AppText variant="small" color="secondary">
@@ -57,7 +55,7 @@ function StepForm({ order, step, onClose }: StepFormProps) {
           ]}
         />
       )}
-    </ConfirmDialog>
+    </FormDialog>
   );
 }
 

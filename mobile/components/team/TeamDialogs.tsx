@@ -2,8 +2,7 @@ import type { Role } from '@fruit/domain/accounts/roles';
 import type { Member } from '@fruit/domain/accounts/team';
 import { useWatch, type Control, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/dialogs/Dialog';
-import { FormActions } from '@/components/form/FormActions';
+import { FormDialog } from '@/components/dialogs/FormDialog';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/ui/Notice';
@@ -14,26 +13,23 @@ import { useSession } from '@/stores/session';
 export function InviteDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('team');
   const mailIsSent = useSession((session) => session.mailIsSent);
-  const { control, submit, submitting, message } = useInviteForm(onClose);
-  const actions = (
-    <FormActions submitLabel={t('sendInvite')} onSubmit={submit} onCancel={onClose} busy={submitting} error={message} />
-  );
+  const form = useInviteForm(onClose);
+  const { control, submit } = form;
   return (
-    <Dialog visible title={t('invite')} onClose={onClose} footer={actions}>
+    <FormDialog title={t('invite')} form={form} submitLabel={t('sendInvite')} onClose={onClose}>
       <TextField control={control} name="email" label={t('email')} kind="email" required onSubmitEditing={submit} />
       <RoleField control={control} />
       {!mailIsSent && <Notice tone="warning" message={t('noMail')} />}
-    </Dialog>
+    </FormDialog>
   );
 }
 
 export function RoleDialog({ member, onClose }: { member: Member; onClose: () => void }) {
-  const { control, submit, submitting, message } = useRoleForm(member, onClose);
-  const actions = <FormActions onSubmit={submit} onCancel={onClose} busy={submitting} error={message} />;
+  const form = useRoleForm(member, onClose);
   return (
-    <Dialog visible title={member.displayName} onClose={onClose} footer={actions}>
-      <RoleField control={control} />
-    </Dialog>
+    <FormDialog title={member.displayName} form={form} onClose={onClose}>
+      <RoleField control={form.control} />
+    </FormDialog>
   );
 }
 

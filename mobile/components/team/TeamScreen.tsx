@@ -7,12 +7,12 @@ import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
-import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { useIsAdmin } from '@/hooks/session';
 import { useRemoval, useRevokeInvite, useTeam } from '@/hooks/team/useTeam';
 import { useSession } from '@/stores/session';
 import { formatDate } from '@/utils/dates';
+import { ReceivedInviteCard } from './ReceivedInviteCard';
 import { RoleBadge } from './RoleBadge';
 import { InviteDialog, RoleDialog } from './TeamDialogs';
 
@@ -20,7 +20,7 @@ export function TeamScreen() {
   const { t } = useTranslation('team');
   const team = useTeam();
   const isAdmin = useIsAdmin();
-  const names = useSession(({ invites }) => invites.map(({ companyName }) => companyName).join(', '));
+  const received = useSession((session) => session.invites);
   const [inviting, setInviting] = useState(false);
 
   return (
@@ -28,7 +28,9 @@ export function TeamScreen() {
       title={t('title')}
       footer={isAdmin && <Button icon="person-add" label={t('invite')} onPress={() => setInviting(true)} />}
     >
-      {names ? <Notice message={t('invitedElsewhere', { names })} /> : null}
+      {received.map((invite) => (
+        <ReceivedInviteCard key={invite.id} invite={invite} />
+      ))}
       <QueryState query={team}>
         {({ members, invites }) => (
           <>

@@ -16,7 +16,6 @@ export function useNewProduct(typedName: string, onAdded: (productId: string) =>
   const form = useApiForm({
     schema: newProductSchema,
     defaultValues: { name: typedName, category: '' },
-    askBeforeLeaving: false,
     fieldOfCode: { product_exists: 'name' },
     submit: createProduct,
     onSuccess: (product) => {

@@ -16,7 +16,6 @@ export function useProposalForm(thread: ThreadDetail, open: Message | undefined,
     },
     numbers: ['proposalPrice', 'proposalPackages'],
     toInput: (values) => ({ ...values, deliveryDate: values.deliveryDate || undefined }),
-    askBeforeLeaving: false,
     submit: (content, { idempotencyKey }) =>
       sendMessage({ threadId: thread.id, clientId: idempotencyKey, kind: 'proposal', ...content }),
     onSuccess: (message) => {

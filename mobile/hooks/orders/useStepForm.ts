@@ -26,7 +26,6 @@ export function useStepForm(order: Order, step: OrderStep, onDone: () => void) {
       pauseOffer: pauseOffer || undefined,
     }),
     numbers: ['acceptedPackages'],
-    askBeforeLeaving: false,
     submit: (change) => takeStep(order, change),
     onSuccess: onDone,
   });

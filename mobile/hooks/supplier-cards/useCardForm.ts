@@ -50,6 +50,8 @@ export function useCardForm(card: SupplierCard) {
       if (!failedWith(error, 'card_changed')) throw error;
       const theirs = await fetchSupplierCard(card.id);
       const { merged, clashes } = mergeCards({ base: before, mine, theirs });
+      // An earlier try went through, and its answer was lost.
+      if (JSON.stringify(valuesOf(theirs)) === JSON.stringify(valuesOf(mine))) return { saved: theirs };
       if (clashes.length === 0) return { joinedWith: theirs.updatedByName, ...(await saveOver(theirs, merged)) };
       base.current = theirs;
       rememberCard(theirs);

@@ -2,7 +2,7 @@ export default {
   title: 'Team',
   you: '{{name}} (you)',
   invites: 'Invited',
-  invitedElsewhere: '{{names}} invites you to its team. To join it, first leave or close this company.',
+  invitedElsewhere: 'Invites you to its team. To join it, first leave or close your present company.',
   invitedOn: 'Invited on {{date}}',
   invite: 'Invite a colleague',
   sendInvite: 'Send invitation',
@@ -27,7 +27,7 @@ export default {
   join: {
     title: 'Join your team',
     intro: 'You are invited to join:',
-    none: 'This invitation is no longer open.',
+    none: 'No invitation is waiting for you.',
     accept: 'Join',
     setUpInstead: 'Set up my own company instead',
   },

@@ -4,7 +4,7 @@ export default {
   title: 'Equipo',
   you: '{{name}} (usted)',
   invites: 'Invitados',
-  invitedElsewhere: '{{names}} le invita a su equipo. Para unirse, primero salga de esta empresa o ciérrela.',
+  invitedElsewhere: 'Le invita a su equipo. Para unirse, primero salga de su empresa actual o ciérrela.',
   invitedOn: 'Invitación del {{date}}',
   invite: 'Invitar a un compañero',
   sendInvite: 'Enviar invitación',
@@ -30,7 +30,7 @@ export default {
   join: {
     title: 'Únase a su equipo',
     intro: 'Tiene una invitación de:',
-    none: 'Esta invitación ya no está vigente.',
+    none: 'No tiene ninguna invitación pendiente.',
     accept: 'Unirse',
     setUpInstead: 'Prefiero crear mi propia empresa',
   },

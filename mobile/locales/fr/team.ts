@@ -5,7 +5,7 @@ export default {
   you: '{{name}} (vous)',
   invites: 'Invités',
   invitedElsewhere:
-    '{{names}} vous invite dans son équipe. Pour la rejoindre, quittez ou fermez d’abord cette entreprise.',
+    'Vous invite dans son équipe. Pour la rejoindre, quittez ou fermez d’abord votre entreprise actuelle.',
   invitedOn: 'Invitation du {{date}}',
   invite: 'Inviter un collègue',
   sendInvite: 'Envoyer l’invitation',
@@ -31,7 +31,7 @@ export default {
   join: {
     title: 'Rejoindre votre équipe',
     intro: 'Vous avez reçu une invitation de :',
-    none: 'Cette invitation n’est plus valable.',
+    none: 'Aucune invitation ne vous attend.',
     accept: 'Rejoindre',
     setUpInstead: 'Créer plutôt ma propre entreprise',
   },

@@ -53,12 +53,25 @@ export async function revokeInvite(tx: Tx, actor: Actor, id: string): Promise<vo
   announceTeam(tx, companyId);
 }
 
-export async function acceptInvite(tx: Tx, email: string, id: string): Promise<Member> {
+async function holdInviteTo(tx: Tx, email: string, id: string) {
   const read = async () =>
     found(await selectInvites(tx.db).where('invites.id', '=', id).where('email', '=', email).executeTakeFirst());
   const team = await lockTeam(tx, (await read()).company_id);
   // Read again under the lock: it may have been revoked, or its company closed.
   const { company_id: companyId, role, status } = await read();
+  return { team, companyId, role, status };
+}
+
+/** The invitation ends as a revoked one does. */
+export async function declineInvite(tx: Tx, email: string, id: string): Promise<void> {
+  const { companyId, status } = await holdInviteTo(tx, email, id);
+  if (status === 'accepted') throw conflict('invite_closed');
+  await revokePending(tx, companyId).where('id', '=', id).execute();
+  announceTeam(tx, companyId);
+}
+
+export async function acceptInvite(tx: Tx, email: string, id: string): Promise<Member> {
+  const { team, companyId, role, status } = await holdInviteTo(tx, email, id);
   const joinedEarlier = team.find((member) => member.email === email);
   if (status === 'accepted' && joinedEarlier) return presentMember(joinedEarlier);
   if (status !== 'pending') throw conflict('invite_closed');

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { noContent } from '../../platform/http/replies';
 import type { Feature } from '../../platform/services';
 import { transact } from '../../platform/transaction';
-import { acceptInvite, inviteColleague, revokeInvite } from './invites';
+import { acceptInvite, declineInvite, inviteColleague, revokeInvite } from './invites';
 import { changeRole, removeMember } from './members';
 import { listMembers, listPendingInvites } from './queries';
 
@@ -47,6 +47,15 @@ export const teamRoutes: Feature = (api, services) => {
     '/invites/:id/accept',
     { config: { access: 'person' }, schema: { params: idParams, response: { 200: member } } },
     ({ person, params }) => transact(services, (tx) => acceptInvite(tx, person.email, params.id)),
+  );
+
+  api.post(
+    '/invites/:id/decline',
+    { config: { access: 'person' }, schema: { params: idParams, response: { 204: noContent } } },
+    async ({ person, params }, reply) => {
+      await transact(services, (tx) => declineInvite(tx, person.email, params.id));
+      return reply.code(204).send();
+    },
   );
 
   api.delete(

@@ -42,6 +42,19 @@ describe('invitations', () => {
       expect(refusalOf(await invitee.post(`/invites/${id}/accept`))).toEqual([409, 'invite_closed']);
   });
 
+  it('can be declined, twice over, but not once accepted', async () => {
+    const [admin, invitee] = await Promise.all([world.company(), world.signIn()]);
+    const invite = () => admin.ok.post('/invites', { email: invitee.email, role: 'buyer' });
+    const declined = await invite();
+    await Promise.all([1, 2].map(() => invitee.ok.post(`/invites/${declined.id}/decline`)));
+    expect([await admin.all('/invites'), (await invitee.ok.get('/me')).invites]).toEqual([[], []]);
+    expect(refusalOf(await invitee.post(`/invites/${declined.id}/accept`))).toEqual([409, 'invite_closed']);
+
+    const { id } = await invite();
+    await invitee.ok.post(`/invites/${id}/accept`);
+    expect(refusalOf(await invitee.post(`/invites/${id}/decline`))).toEqual([409, 'invite_closed']);
+  });
+
   it('wait for someone who belongs elsewhere until they have closed their company', async () => {
     const [admin, other] = await Promise.all([world.company(), world.company()]);
     const { id } = await admin.ok.post('/invites', { email: other.email, role: 'buyer' });

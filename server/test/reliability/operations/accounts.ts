@@ -10,11 +10,14 @@ import {
 } from './row';
 
 const ANY_PERSON = `401 401 200 | ${ANY_MEMBER}`;
+const NO_MEMBER = '404 404 404 | 404 404 404 | 404 404 404';
 const COMPANY = { name: 'Les Halles', type: 'retailer', country: 'FR', currency: 'EUR', preferredUnit: 'kg' };
 
 const aColleague =
   (rest = {}) =>
   async ({ world, buyer }) => ({ params: { uid: (await world.colleague(buyer, 'buyer')).uid }, ...rest });
+
+const aNewcomersInvite = about(async (scene) => scene.invite((await scene.caller('noCompany')).email));
 
 export const accountOperations = [
   row('GET /health', `200 200 200 | ${ANY_MEMBER}`),
@@ -47,12 +50,8 @@ export const accountOperations = [
     BUYER_ADMIN_DELETES,
     about((scene) => scene.invite()),
   ),
-  row(
-    'POST /invites/:id/accept',
-    '401 401 200 | 404 404 404 | 404 404 404 | 404 404 404',
-    about(async (scene) => scene.invite((await scene.caller('noCompany')).email)),
-    spendsScene,
-  ),
+  row('POST /invites/:id/accept', `401 401 200 | ${NO_MEMBER}`, aNewcomersInvite, spendsScene),
+  row('POST /invites/:id/decline', `401 401 204 | ${NO_MEMBER}`, aNewcomersInvite),
 
   row('GET /activity', ANY_MEMBER),
   row('GET /activity/unread', ANY_MEMBER),
