@@ -11,7 +11,9 @@ export const serverEntry = join(root, 'dist/server/main.js');
 
 const COMMON_INPUTS = ['domain/src', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs'];
 // Native code, libraries that read their own files, and large ones that are loaded on first use.
-const UNBUNDLED = ['better-sqlite3', 'pdfkit', 'nodemailer', 'file-type', 'read-excel-file'];
+const UNBUNDLED = ['better-sqlite3', 'pdfkit', 'nodemailer', 'file-type', 'read-excel-file', 'i18n-iso-countries'];
+// Fastify loads them only where no other validator and serializer are given.
+const UNUSED = ['@fastify/ajv-compiler', '@fastify/fast-json-stringify-compiler'];
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico)$/;
 // Level 11 takes some fifty times as long, for files about a tenth smaller.
 const BROTLI_LEVEL = 6;
@@ -47,7 +49,7 @@ export function buildServer() {
         platform: 'node',
         format: 'esm',
         target: 'node20.19',
-        external: UNBUNDLED,
+        external: [...UNBUNDLED, ...UNUSED],
         // CommonJS libraries call it for Node's own modules.
         banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
       });

@@ -65,6 +65,8 @@ export async function startPostgres({ durable = true } = {}) {
     "listen_addresses = '127.0.0.1'",
     "unix_socket_directories = ''",
     'max_connections = 200',
+    // As the comparison with Vendure has it.
+    'shared_buffers = 512MB',
     `fsync = ${durable ? 'on' : 'off'}`,
   ];
   appendFileSync(join(data, 'postgresql.conf'), `${settings.join('\n')}\n`);

@@ -82,5 +82,20 @@ export function createTraders({ url, dataDir, now = Date.now }) {
     return buyer.ok.patch(`/orders/${id}/status`, { status: 'finished', ...reception });
   }
 
-  return { url, anonymous, mailsTo, lastCode, dateIn, signIn, company, colleague, link, pair, offer, order, finish };
+  return {
+    url,
+    anonymous,
+    mailsTo,
+    lastCode,
+    dateIn,
+    signIn,
+    asMember,
+    company,
+    colleague,
+    link,
+    pair,
+    offer,
+    order,
+    finish,
+  };
 }

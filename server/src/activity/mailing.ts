@@ -1,6 +1,7 @@
 import { mayActAs } from '@fruit/domain/accounts/roles';
 import { sql } from 'kysely';
 import { groupBy } from '../platform/batches';
+import { isAmong } from '../platform/database/lists';
 import type { Db } from '../platform/database/types';
 import type { Services } from '../platform/services';
 import { transact, type Tx } from '../platform/transaction';
@@ -13,7 +14,7 @@ const findReaders = (db: Db, companyIds: string[]) =>
     .selectFrom('members')
     .innerJoin('people', 'people.email', 'members.email')
     .select(['members.email', 'company_id', 'role', 'language'])
-    .where('company_id', 'in', companyIds)
+    .where(isAmong(db, 'company_id', companyIds))
     .where('active', '=', 1)
     .where('mail_notifications', '=', 1)
     .execute();
@@ -23,7 +24,7 @@ async function queueMails(tx: Tx, ids: string[]): Promise<void> {
   const items = await tx.db
     .updateTable('activities')
     .set({ mail_pending: 0 })
-    .where('id', 'in', ids)
+    .where(isAmong(tx.db, 'id', ids))
     .where('mail_pending', '=', 1)
     .returningAll()
     .execute();

@@ -4,18 +4,18 @@ import type { Authenticate, Person } from '../platform/callers';
 import { digestOf, newSecret } from '../platform/ids';
 import type { Services } from '../platform/services';
 import type { Tx } from '../platform/transaction';
-import { selectSession } from './sessions.queries';
+import { sessionLoader } from './sessions.queries';
 
 const IDLE_LIMIT_MS = 30 * DAY_MS;
 // Noting every use would turn each read into a write.
 const USE_NOTED_EVERY_MS = HOUR_MS;
 
-export const authenticator =
-  ({ db, clock }: Pick<Services, 'db' | 'clock'>): Authenticate =>
-  async (token, { keepAlive } = { keepAlive: true }) => {
+export function authenticator({ db, clock }: Pick<Services, 'db' | 'clock'>): Authenticate {
+  const sessions = sessionLoader(db);
+  return async (token, { keepAlive } = { keepAlive: true }) => {
     const sessionId = digestOf(token);
     const now = clock.now();
-    const [row] = await selectSession(db, { id: sessionId });
+    const row = await sessions.load(sessionId);
     if (!row || now - row.last_used_at >= IDLE_LIMIT_MS) return undefined;
     if (keepAlive && now - row.last_used_at >= USE_NOTED_EVERY_MS) {
       await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', sessionId).execute();
@@ -34,6 +34,7 @@ export const authenticator =
     const actor = isMember ? { uid, companyId, role, displayName, email, language, currency, timeZone } : undefined;
     return { sessionId, email, language, actor };
   };
+}
 
 /** Gives the token, of which only a digest is kept. */
 export async function startSession(tx: Tx, email: string, language?: Language): Promise<string> {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import type { RunningServer } from '../app';
 import { readConfig, type Config } from '../platform/config';
+import { keepHeapSmall } from './memory';
 
 const SHUTDOWN_DEADLINE_MS = 15_000;
 
@@ -45,6 +46,7 @@ function closeOnSignals(server: RunningServer): void {
 
 export async function serve({ demo }: { demo: boolean }): Promise<void> {
   const config = readConfig(process.env, { demo, webDir: existsSync(WEB_DIR) ? WEB_DIR : undefined });
+  keepHeapSmall();
   // Loaded late, so that --help and a wrong setting are answered at once.
   const { startServer } = await import('../app');
   const server = await startServer(config, { instrument: endConnectionsOnClose });

@@ -1,4 +1,6 @@
-import { batchesOf } from '../platform/batches';
+import { sql } from 'kysely';
+import { isAmong } from '../platform/database/lists';
+import { prepare } from '../platform/database/prepared';
 import type { Db } from '../platform/database/types';
 import { LENS_COLUMNS, linksWithSupplier, LISTED_COLUMNS } from './market.queries';
 
@@ -15,15 +17,10 @@ export const selectLink = (db: Db, id: string) => links(db).where('link.id', '='
 export const selectPublishedOffers = (db: Db, supplierCompanyId: string) =>
   offers(db).where('supplier_company_id', '=', supplierCompanyId).where('state', '=', 'published').execute();
 
-export async function selectActiveLinks(db: Db, supplierIds: string[]): Promise<Audience[]> {
-  const query = links(db).where('link.status', '=', 'active');
-  return (
-    await Promise.all(
-      [...batchesOf(supplierIds)].map((ids) => query.where('link.supplier_company_id', 'in', ids).execute()),
-    )
-  ).flat();
-}
+export const selectActiveLinks = prepare((db, { supplierIds }: { supplierIds: string[] }) =>
+  links(db)
+    .where('link.status', '=', sql.lit('active'))
+    .where(isAmong(db, 'link.supplier_company_id', supplierIds)),
+);
 
-export async function selectOffers(db: Db, offerIds: string[]): Promise<AnnouncedOffer[]> {
-  return (await Promise.all([...batchesOf(offerIds)].map((ids) => offers(db).where('id', 'in', ids).execute()))).flat();
-}
+export const selectOffers = prepare((db, { ids }: { ids: string[] }) => offers(db).where(isAmong(db, 'id', ids)));

@@ -81,13 +81,13 @@ export function startBroadcasting({ db, clock, log, realtime }: Services): void 
     ];
     for (const id of bySupplier.keys()) realtime.emitHere([id], 'own-offers:updated', { ids: idsOf(id, 'ownIds') });
 
-    const links = (await selectActiveLinks(db, [...bySupplier.keys()])).filter((link) =>
+    const links = (await selectActiveLinks(db, { supplierIds: [...bySupplier.keys()] })).filter((link) =>
       realtime.isConnectedHere(link.buyer_company_id),
     );
     const watchedIds = [...new Set(links.map((link) => link.supplier_company_id))].flatMap((id) =>
       idsOf(id, 'marketIds'),
     );
-    const offers = groupBy(await selectOffers(db, watchedIds), (offer) => offer.supplier_company_id);
+    const offers = groupBy(await selectOffers(db, { ids: watchedIds }), (offer) => offer.supplier_company_id);
     for (const alike of groupBy(links, viewOf).values()) tell(alike, offers.get(alike[0].supplier_company_id) ?? []);
   }
 

@@ -72,8 +72,10 @@ export const selectMarketPage = withFilters(
     liveOffers(db, page, filters)
       .select([...LISTED_COLUMNS, ...LENS_COLUMNS])
       .where('link.supplier_company_id', '>=', page.afterSupplierId)
-      .where((row) =>
-        row.or([row('link.supplier_company_id', '>', page.afterSupplierId), row('offers.id', '>', page.afterId)]),
+      .where(
+        'offers.id',
+        '>',
+        sql<string>`case when link.supplier_company_id = ${page.afterSupplierId} then ${page.afterId} else '' end`,
       )
       .orderBy('link.supplier_company_id')
       .orderBy('offers.id')

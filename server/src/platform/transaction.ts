@@ -24,7 +24,7 @@ export async function transact<Result>(
   const effects: (() => void)[] = [];
   let result: Result;
   try {
-    result = await services.db.transaction().execute((db) => {
+    result = await services.database.transaction((db) => {
       const tx: Tx = {
         db,
         services,

@@ -77,8 +77,8 @@ function castAround(world, buyer, supplier) {
 }
 
 /** A linked buyer and supplier, with a maker for each kind of record that they can have. */
-export async function createScene(world) {
-  const { buyer, supplier, link } = await world.pair({ priceAdjustmentPercent: MARKS.percentage });
+export async function createScene(world, pair?) {
+  const { buyer, supplier, link } = pair ?? (await world.pair({ priceAdjustmentPercent: MARKS.percentage }));
   const offer = () => world.offer(supplier, { variety: MARKS.offer, pricePerPackage: MARKS.listPrice });
   const thread = async () => buyer.ok.post('/threads', { offerId: (await offer()).id });
   const tender = (fields = {}) => buyer.ok.post('/tenders', { ...tenderFor(world, [supplier]), ...fields });

@@ -4,7 +4,6 @@ import { readUpload } from '../../platform/http/uploads';
 import type { Feature } from '../../platform/services';
 import { asSpreadsheet } from '../../platform/spreadsheets/send';
 import { exportOffers, priceListTable } from './export-offers';
-import { importOffers } from './import-offers';
 
 export const priceListRoutes: Feature = (api, services) => {
   api.post(
@@ -19,6 +18,8 @@ export const priceListRoutes: Feature = (api, services) => {
     },
     async (request) => {
       const { bytes } = await readUpload(request, MAX_IMPORT_BYTES);
+      // The readers and their tables of names are large, and most requests need none.
+      const { importOffers } = await import('./import-offers');
       return importOffers(services, request.actor, bytes, request.query);
     },
   );

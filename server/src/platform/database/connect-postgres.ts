@@ -59,6 +59,8 @@ export function connectPostgres(connectionString: string, log: Pick<FastifyBaseL
     types,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // The default suits spinning disks: it makes the planner read a whole table to find ten of its rows.
+    onConnect: (client) => client.query('set random_page_cost = 1.1'),
     // Without it, a listening connection never learns that its server has vanished.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
@@ -67,9 +69,12 @@ export function connectPostgres(connectionString: string, log: Pick<FastifyBaseL
   pool.on('error', noteLostConnection);
   pool.on('connect', (client) => client.on('error', noteLostConnection));
 
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) });
+
   return {
     engine: 'postgres',
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) }),
+    db,
+    transaction: (work) => db.transaction().execute(work),
     columnTypes: { text: 'text collate "C"', blob: 'bytea' },
     async lockSchema(transaction) {
       await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(transaction);

@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteQueryCompiler, type SelectQueryNode, type SqliteStatement } from 'kysely';
+import { groupCommits } from './group-commit';
 import type { Database, Tables } from './types';
 
 const MAX_CACHED_STATEMENTS = 500;
@@ -20,6 +21,34 @@ class LocklessDialect extends SqliteDialect {
   override createQueryCompiler = () => new LocklessCompiler();
 }
 
+const withListsAsJson = (parameters: readonly unknown[]) =>
+  parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+
+/** The driver gives a row as an array in half the time that it takes to make an object of it. */
+function withFastRows(statement: Sqlite.Statement<[unknown[]], unknown[]>): SqliteStatement {
+  const { reader } = statement;
+  const names = reader
+    ? statement
+        .raw()
+        .columns()
+        .map(({ name }) => name)
+    : [];
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  function toRow(values: unknown[]) {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  }
+  return {
+    reader,
+    run: (parameters) => statement.run(withListsAsJson(parameters)),
+    all: (parameters) => statement.all(withListsAsJson(parameters)).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(withListsAsJson(parameters))) yield toRow(values);
+    },
+  };
+}
+
 /** Without a folder the database lives in memory. */
 export function connectSqlite(dataDir: string | undefined): Database {
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -28,16 +57,23 @@ export function connectSqlite(dataDir: string | undefined): Database {
 
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string): SqliteStatement => {
+    // On a full disk SQLite rolls back by itself, and refusing a second rollback would hide that cause.
+    if (sql === 'rollback' && !sqlite.inTransaction) return prepare('select 1');
     if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
     // A deferred transaction that later writes fails at once if another process wrote meanwhile.
-    const statement = statements.get(sql) ?? sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql);
+    const statement = statements.get(sql) ?? withFastRows(sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql));
     statements.set(sql, statement);
     return statement;
   };
 
+  const db = new Kysely<Tables>({
+    dialect: new LocklessDialect({ database: { prepare, close: () => sqlite.close() } }),
+  });
+
   return {
     engine: 'sqlite',
-    db: new Kysely<Tables>({ dialect: new LocklessDialect({ database: { prepare, close: () => sqlite.close() } }) }),
+    db,
+    transaction: groupCommits(db),
     columnTypes: { text: 'text', blob: 'blob' },
     lockSchema: () => Promise.resolve(),
     classify(error) {

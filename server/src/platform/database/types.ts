@@ -40,6 +40,8 @@ export interface Database {
   engine: 'sqlite' | 'postgres';
   db: Db;
   columnTypes: ColumnTypes;
+  /** Settles once the work is on disk, or undone. */
+  transaction<Result>(work: (transaction: Db) => Promise<Result>): Promise<Result>;
   /** Makes other processes wait until this transaction ends. */
   lockSchema(transaction: Db): Promise<void>;
   classify(error: unknown): 'duplicate' | 'deadlock' | 'unavailable' | undefined;

@@ -51,7 +51,7 @@ export const partnerOperations = [
     BUYER_ADMIN_CHANGES,
     about(async (scene) => {
       const invitation = await sentByBuyer(scene);
-      scene.world.clock.advance(2 * 86_400_000);
+      await scene.world.clock.advance(2 * 86_400_000);
       return invitation;
     }),
   ),

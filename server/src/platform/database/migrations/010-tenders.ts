@@ -20,7 +20,6 @@ export const tenders: Migration = ({ text }) => [
     order_id ${text} references orders (id)
   )`,
   'create index tenders_buyer on tenders (buyer_company_id, id)',
-  "create index tenders_deadline on tenders (deadline) where status = 'open'",
   `create table tender_invitees (
     tender_id ${text} not null references tenders (id),
     supplier_company_id ${text} not null references companies (id),

@@ -10,6 +10,7 @@ import { orders } from './008-orders';
 import { negotiations } from './009-negotiations';
 import { tenders } from './010-tenders';
 import { supplierCards } from './011-supplier-cards';
+import { lookups } from './012-lookups';
 
 /** In the order in which they run. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '009-negotiations': negotiations,
   '010-tenders': tenders,
   '011-supplier-cards': supplierCards,
+  '012-lookups': lookups,
 };
