@@ -32,8 +32,11 @@ test('a pasted invitation leads to the invitee’s first offer on the inviter’
   await press(inviter, 'Send invitations');
   await expect(inviter.getByTestId('sent-invitation')).toHaveCount(2);
 
+  await expect(shown(market, 'Waiting for 2 suppliers to accept.')).toBeVisible();
+
   const [mailedLink] = /http\S+/.exec(await server.nextMail(ana, /Halles Martin invites you/));
   const page = await open(server, mailedLink);
+  await expect(shown(page, 'Sign in with the address that the invitation was sent to.')).toBeVisible();
   await signInOnScreen(page, server, ana);
   await setUpCompanyOnScreen(page, 'Huerta Ruiz', 'Producer');
   await expect(cards(page)).toContainText([/Halles Martin.*Invites you to supply them/]);
@@ -89,11 +92,12 @@ test('the company link survives sign-in and setup, and leads to a request that t
   const url = await owner.getByTestId('company-link').innerText();
 
   const page = await open(server, url);
+  await expect(shown(page, 'the company that shared this link')).toBeVisible();
   await signInOnScreen(page, server, newAddress());
   await setUpCompanyOnScreen(page, 'Primeur du Coin', 'Retailer');
   await field(page, 'Message').fill('We met at your stand.');
   await press(page, 'Send request');
-  await expect(shown(page, 'Link a supplier to see offers.')).toBeVisible();
+  await expect(shown(page, 'Waiting for Frutas del Sur to accept.')).toBeVisible();
 
   await press(owner, 'Replace link');
   await press(owner, 'Replace link');
@@ -103,6 +107,11 @@ test('the company link survives sign-in and setup, and leads to a request that t
   await expect(cards(owner)).toContainText([/Primeur du Coin.*Wants to buy from you.*We met at your stand\./]);
   await press(owner, 'Accept');
   await expect(offerRows(page)).toHaveCount(1);
+  await openTab(page, 'Suppliers');
+  await expect(cards(page)).toContainText([/Frutas del Sur.*News/]);
+  await cards(page).click();
+  await press(page, 'Back');
+  await expect(cards(page)).not.toContainText('News');
 
   allowConsoleErrors(/status of 404 /);
   await page.goto(url);

@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
+import { useArrival } from '@/hooks/auth/useArrival';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 import { useIsDemo } from '@/hooks/useIsDemo';
 import { makeStyles } from '@/styles/theme';
@@ -23,6 +24,7 @@ const DEMO_CHOICES = [
 export function SignInScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
+  const arrival = useArrival();
   const isDemo = useIsDemo();
   const { control, submit, submitting, message, sent, askFor, askingFor, changeAddress } = useSignIn();
 
@@ -40,6 +42,7 @@ export function SignInScreen() {
         </Stack>
 
         <Stack gap="lg">
+          {arrival && !sent && <Notice icon="handshake" message={t(`arrival.${arrival}`)} />}
           {sent ? (
             <>
               <Notice

@@ -11,6 +11,7 @@ import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useArrival } from '@/hooks/auth/useArrival';
 import { useCompanyChoices } from '@/hooks/company/useCompanyChoices';
 import { useCompanySetup } from '@/hooks/company/useCompanySetup';
 import { useSession } from '@/stores/session';
@@ -21,6 +22,7 @@ export function SetupScreen() {
   const { t } = useTranslation('company');
   const { control, submit, submitting, message } = useCompanySetup();
   const { types, units } = useCompanyChoices();
+  const arrival = useArrival();
   const hasTeamInvite = useSession((session) => session.invites.length > 0);
   const inviters = useSession((session) => session.partnerInvitations.map(({ company }) => company.name).join(', '));
 
@@ -42,7 +44,7 @@ export function SetupScreen() {
       {inviters ? (
         <Notice icon="handshake" message={t('setup.invitedBy', { names: inviters })} />
       ) : (
-        <AppText color="secondary">{t('setup.intro')}</AppText>
+        <AppText color="secondary">{t(arrival === 'companyLink' ? 'setup.beforeRequest' : 'setup.intro')}</AppText>
       )}
       <TextField control={control} name="name" label={t('name')} autoComplete="organization" required />
       <SelectField control={control} name="type" label={t('type')} options={types} required />

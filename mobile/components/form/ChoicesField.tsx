@@ -24,6 +24,8 @@ export function ChoicesField<Values extends FieldValues, Output>(props: ChoicesF
           <Chip
             key={value}
             label={label}
+            // Holds the tick's place, so that a tap does not move the next chip from under the thumb.
+            icon="add"
             selected={chosen.has(value)}
             disabled={props.disabled}
             onPress={() => toggle(value)}

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { DataList } from '@/components/data/DataList';
 import { Loading } from '@/components/data/Loading';
+import { AwaitedPartners } from '@/components/partners/AwaitedPartners';
 import { WaitingPartners } from '@/components/partners/WaitingPartners';
 import { useMarketLines } from '@/hooks/market/useMarketLines';
 import { useMarketStatus } from '@/hooks/market/useMarketStatus';
@@ -65,7 +66,14 @@ export function MarketList() {
         <>
           {cards}
           {/* Over a full market, the Suppliers tab's badge says that someone waits, and the offers keep the room. */}
-          {marketIsEmpty ? <WaitingPartners /> : finder}
+          {marketIsEmpty ? (
+            <>
+              <WaitingPartners />
+              <AwaitedPartners side="buyer" />
+            </>
+          ) : (
+            finder
+          )}
         </>
       }
       listProps={{

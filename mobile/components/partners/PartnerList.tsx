@@ -11,10 +11,12 @@ import { ContactRow } from '@/components/supplier-cards/ContactRow';
 import { Badge } from '@/components/ui/Badge';
 import { IconRow } from '@/components/ui/IconRow';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { useHasLinkNews } from '@/hooks/activity/useUnread';
 import { useActivePartners } from '@/hooks/partners/useLinks';
 import { useCompany, useIsAdmin } from '@/hooks/session';
 import { useSupplierCards } from '@/hooks/supplier-cards/useSupplierCards';
 import { formatUnitPrice } from '@/utils/numbers';
+import { AwaitedPartners } from './AwaitedPartners';
 import { CompanyCard } from './CompanyCard';
 import { TermsSummary } from './TermsRows';
 import { WaitingPartners } from './WaitingPartners';
@@ -51,7 +53,12 @@ export function PartnerList({ side }: { side: Side }) {
         items={items}
         keyOf={({ id }) => id}
         renderItem={(link) => <PartnerCard link={link} card={cardOf(link)} />}
-        header={hasAny && <SearchBox value={search} onChange={setSearch} placeholder={t('list.search')} />}
+        header={
+          <>
+            {hasAny && <SearchBox value={search} onChange={setSearch} placeholder={t('list.search')} />}
+            <AwaitedPartners side={side} />
+          </>
+        }
         add={hasAny ? add : undefined}
         empty={
           hasAny
@@ -69,15 +76,17 @@ export function PartnerList({ side }: { side: Side }) {
 }
 
 function PartnerCard({ link, card }: { link: PartnerLink; card?: SupplierCard }) {
-  const { t } = useTranslation('supplierCards');
+  const { t } = useTranslation(['supplierCards', 'partners']);
   const { currency } = useCompany();
   const [contact] = card?.contacts ?? [];
   const target = card?.strategy.targetPricePerKg;
   const percent = link.priceAdjustmentPercent;
+  const adjustment = percent ? <Badge tone="accent" icon="sell" label={formatAdjustment(percent)} /> : undefined;
+  const hasNews = useHasLinkNews(link.side, link.partner.id);
   return (
     <CompanyCard
       company={link.partner}
-      badge={percent ? <Badge tone="accent" icon="sell" label={formatAdjustment(percent)} /> : undefined}
+      badge={hasNews ? <Badge tone="info" icon="notifications" label={t('partners:list.news')} /> : adjustment}
       onPress={() => openPartner(link.partner.id, link.side)}
       footer={contact && <ContactRow contact={contact} brief />}
     >

@@ -56,7 +56,7 @@ function RequestForm({ entry, onSent }: { entry: DirectoryEntry; onSent: (side: 
     return (
       <>
         {company}
-        <Notice message={t(isOwn ? 'connect.own' : 'adminsOnly')} />
+        <Notice message={t(isOwn ? 'connect.own' : 'connect.askAdmin')} />
       </>
     );
   }

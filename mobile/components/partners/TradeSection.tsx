@@ -82,7 +82,7 @@ export function TradeSection({ link }: { link: PartnerLink }) {
         <MenuRow
           icon="history"
           label={t('page.lastOrder')}
-          detail={`${formatDate(lastOrder.deliveryDate)} · ${lastOrder.number}`}
+          detail={t('page.lastOrderFor', { date: formatDate(lastOrder.deliveryDate), number: lastOrder.number })}
           onPress={() => router.push(`/orders/${lastOrder.id}`)}
         />
       )}

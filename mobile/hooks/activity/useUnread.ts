@@ -25,6 +25,10 @@ export function useUnreadCount() {
     items.filter((item) => (!side || item.side === side) && (!subjects || subjects.includes(item.subject))).length;
 }
 
+/** Whether there is unread news of a link: it was accepted, or its terms changed. */
+export const useHasLinkNews = (side: Side, partnerId: string) =>
+  useUnreadQuery().data?.items.some((item) => item.side === side && item.subjectId === partnerId) ?? false;
+
 export async function markAsRead(mark: ReadMark): Promise<void> {
   await markRead(mark);
   await queryClient.invalidateQueries({ queryKey: ACTIVITY });

@@ -1,3 +1,4 @@
+import type { Side } from '@fruit/domain/accounts/roles';
 import type { OpenInvitation, SentInvitation } from '@fruit/domain/partners/invitations';
 import { standingOf } from '@fruit/domain/partners/link-status';
 import { useQuery } from '@tanstack/react-query';
@@ -35,6 +36,16 @@ export function useWaiting() {
     links.data?.some((link) => link.status === 'active' && link.side === as && link.partner.id === company.id);
   const invitations = (received.data ?? []).filter((invitation) => !isLinked(invitation));
   return { links, received, requests, invitations };
+}
+
+/** Those who have yet to answer this company, which stands on `side`, and the tab of Partners that lists them. */
+export function useAwaited(side: Side) {
+  const asked = (useLinks().data ?? []).filter((link) => link.side === side && standingOf(link, side) === 'sent');
+  const invited = (useSentInvitations().data ?? []).filter(({ as, status }) => as !== side && status === 'pending');
+  return {
+    names: [...asked.map(({ partner }) => partner.name), ...invited.map(({ email }) => email)],
+    tab: asked.length > invited.length ? 'sent' : 'invited',
+  };
 }
 
 export function useSentInvitationActions({ id, email }: SentInvitation) {

@@ -1,5 +1,10 @@
 export default {
-  tagline: 'All your suppliers’ offers, live, in one place.',
+  tagline: 'Live offers and orders, between buyers and their suppliers.',
+  arrival: {
+    invitation: 'You are invited to trade here. Sign in with the address that the invitation was sent to.',
+    companyLink:
+      'Sign in to trade with the company that shared this link. If you are new here, your e-mail address is enough.',
+  },
   email: 'E-mail',
   emailHint: 'We mail you a code. There is no password.',
   code: 'Code',

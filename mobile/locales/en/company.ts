@@ -14,6 +14,7 @@ export default {
   setup: {
     title: 'Company setup',
     intro: 'Tell your partners who you are. You will be the company’s admin.',
+    beforeRequest: 'Say who you are. Your request to the company that shared the link comes next.',
     invitedBy: '{{names}} would like to trade with you. Set up your company, then accept.',
     optional: 'Helps partners to recognise you',
     create: 'Create company',

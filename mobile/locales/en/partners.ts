@@ -151,6 +151,13 @@ export default {
     message_other: '{{count}} companies want to trade with you.',
     action: 'Answer',
   },
+  awaited: {
+    buyer_one: 'Waiting for {{name}} to accept.',
+    buyer_other: 'Waiting for {{count}} suppliers to accept.',
+    supplier_one: 'Waiting for {{name}} to accept.',
+    supplier_other: 'Waiting for {{count}} customers to accept.',
+    action: 'See',
+  },
   share: {
     title: 'Your company link',
     for: 'Meant for',
@@ -167,10 +174,13 @@ export default {
     replaced: 'You have a new link.',
   },
   connect: {
+    askAdmin:
+      'Only an admin of your company can ask for a link. Pass this on to one: they are listed under More, Team.',
     own: 'This is your own company’s link. Send it to those you want to trade with.',
     gone: 'This link no longer works',
   },
   list: {
+    news: 'News',
     search: 'Search by name or city',
     noMatch: 'Nobody matches',
     noMatchHint: 'Check the spelling, or clear the search.',
@@ -202,6 +212,7 @@ export default {
     totalsHint: 'Volume and amounts count finished orders.',
     confirmed: 'Orders confirmed',
     lastOrder: 'Last order',
+    lastOrderFor: '{{number}}, for {{date}}',
     certificates: 'Certificates and analyses',
     otherSide: {
       buyer: 'They are also your customer',

@@ -1,7 +1,12 @@
 import type en from '../en/auth';
 
 export default {
-  tagline: 'Todas las ofertas de sus proveedores, en directo, en un solo lugar.',
+  tagline: 'Ofertas y pedidos en directo, entre compradores y proveedores.',
+  arrival: {
+    invitation: 'Ha recibido una invitación. Inicie sesión con la dirección a la que se envió.',
+    companyLink:
+      'Inicie sesión para trabajar con la empresa que compartió este enlace. Si aún no tiene cuenta, basta con su correo.',
+  },
   email: 'Correo electrónico',
   emailHint: 'Le enviamos un código por correo. No hay contraseña.',
   code: 'Código',

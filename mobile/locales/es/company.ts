@@ -16,6 +16,7 @@ export default {
   setup: {
     title: 'Alta de la empresa',
     intro: 'Preséntese a sus socios. Será el administrador de la empresa.',
+    beforeRequest: 'Presente su empresa. Después enviará su solicitud a la que compartió el enlace.',
     invitedBy: '{{names}} quiere comerciar con usted. Cree su empresa y después acepte.',
     optional: 'Para que sus socios le reconozcan',
     create: 'Crear empresa',

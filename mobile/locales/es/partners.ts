@@ -153,6 +153,13 @@ export default {
     message_other: '{{count}} empresas quieren trabajar con usted.',
     action: 'Responder',
   },
+  awaited: {
+    buyer_one: 'A la espera de que {{name}} acepte.',
+    buyer_other: 'A la espera de que {{count}} proveedores acepten.',
+    supplier_one: 'A la espera de que {{name}} acepte.',
+    supplier_other: 'A la espera de que {{count}} clientes acepten.',
+    action: 'Ver',
+  },
   share: {
     title: 'El enlace de su empresa',
     for: 'Dirigido a',
@@ -170,10 +177,13 @@ export default {
     replaced: 'Ya tiene un enlace nuevo.',
   },
   connect: {
+    askAdmin:
+      'Solo un administrador de su empresa puede solicitar un vínculo. Reenvíele esto: lo encontrará en Más, Equipo.',
     own: 'Este es el enlace de su propia empresa. Envíelo a quienes quiera tener como socios.',
     gone: 'Este enlace ya no funciona',
   },
   list: {
+    news: 'Novedades',
     search: 'Buscar por nombre o ciudad',
     noMatch: 'Sin resultados',
     noMatchHint: 'Revise la ortografía o borre la búsqueda.',
@@ -205,6 +215,7 @@ export default {
     totalsHint: 'El volumen y los importes cuentan los pedidos finalizados.',
     confirmed: 'Pedidos confirmados',
     lastOrder: 'Último pedido',
+    lastOrderFor: '{{number}}, para el {{date}}',
     certificates: 'Certificados y análisis',
     otherSide: {
       buyer: 'También es su cliente',

@@ -1,7 +1,12 @@
 import type en from '../en/auth';
 
 export default {
-  tagline: 'Toutes les offres de vos fournisseurs, en direct, au même endroit.',
+  tagline: 'Offres et commandes en direct, entre acheteurs et fournisseurs.',
+  arrival: {
+    invitation: 'Vous avez reçu une invitation. Connectez-vous avec l’adresse à laquelle elle a été envoyée.',
+    companyLink:
+      'Connectez-vous pour travailler avec l’entreprise qui a partagé ce lien. Pas encore de compte ? Votre adresse e-mail suffit.',
+  },
   email: 'E-mail',
   emailHint: 'Vous recevrez un code par e-mail. Aucun mot de passe.',
   code: 'Code',

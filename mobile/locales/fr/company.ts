@@ -16,6 +16,7 @@ export default {
   setup: {
     title: 'Création de l’entreprise',
     intro: 'Présentez-vous à vos partenaires. Vous serez l’administrateur de l’entreprise.',
+    beforeRequest: 'Présentez votre entreprise. Vous enverrez ensuite votre demande à celle qui a partagé le lien.',
     invitedBy: '{{names}} souhaite travailler avec vous. Créez votre entreprise, puis acceptez.',
     optional: 'Pour que vos partenaires vous reconnaissent',
     create: 'Créer l’entreprise',

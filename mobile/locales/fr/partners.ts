@@ -154,6 +154,13 @@ export default {
     message_other: '{{count}} entreprises souhaitent travailler avec vous.',
     action: 'Répondre',
   },
+  awaited: {
+    buyer_one: 'En attente de la réponse de {{name}}.',
+    buyer_other: 'En attente de la réponse de {{count}} fournisseurs.',
+    supplier_one: 'En attente de la réponse de {{name}}.',
+    supplier_other: 'En attente de la réponse de {{count}} clients.',
+    action: 'Voir',
+  },
   share: {
     title: 'Le lien de votre entreprise',
     for: 'Destiné aux',
@@ -171,10 +178,13 @@ export default {
     replaced: 'Vous avez un nouveau lien.',
   },
   connect: {
+    askAdmin:
+      'Seul un administrateur de votre entreprise peut demander un lien. Transmettez-lui ceci : vous le trouverez dans Plus, Équipe.',
     own: 'C’est le lien de votre propre entreprise. Envoyez-le à ceux avec qui vous voulez travailler.',
     gone: 'Ce lien ne fonctionne plus',
   },
   list: {
+    news: 'Du nouveau',
     search: 'Chercher par nom ou ville',
     noMatch: 'Aucun résultat',
     noMatchHint: 'Vérifiez l’orthographe ou effacez la recherche.',
@@ -206,6 +216,7 @@ export default {
     totalsHint: 'Le volume et les montants comptent les commandes terminées.',
     confirmed: 'Commandes confirmées',
     lastOrder: 'Dernière commande',
+    lastOrderFor: '{{number}}, pour le {{date}}',
     certificates: 'Certificats et analyses',
     otherSide: {
       buyer: 'C’est aussi votre client',
