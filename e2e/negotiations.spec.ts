@@ -2,7 +2,7 @@ import { io } from 'socket.io-client';
 import { readPdf } from '../server/test/documents';
 import { linkedPair, placeOrder, publishOffer } from './support/actors';
 import { downloadBy } from './support/downloads';
-import { expect, press, shown, test } from './support/test';
+import { expect, press, shown, test, visible } from './support/test';
 
 const messageBox = (page) => page.getByRole('textbox', { name: 'Message' });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -77,7 +77,7 @@ test('a negotiated order shows the price that this buyer was offered, and leads 
     expect(text).not.toContain('12.00 EUR');
     await press(page, 'Messages about this offer');
     await expect(page).toHaveURL(path);
-    await expect(page.getByTestId('proposal').filter({ visible: true })).toContainText('Accepted');
+    await expect(visible(page, 'proposal')).toContainText('Accepted');
   }
 });
 

@@ -1,4 +1,5 @@
 import { inDays, link, linkedPair, moveOrder, newSupplier, placeOrder, publishOffer } from './support/actors';
+import { downloadBy } from './support/downloads';
 import { cards, confirmButton, detail, finish, quantity, sheetOf } from './support/order-screens';
 import { expect, openTab, press, shown, test } from './support/test';
 
@@ -36,6 +37,9 @@ test('the history is searched, filtered and totalled', async ({ server, open }) 
   await page.getByLabel('Status').selectOption({ label: 'Cancelled' });
   await expect(cards(page)).toHaveText([/Cancelled/]);
   await expect(totals).toBeHidden();
+  await cards(page).click();
+  await expect(detail(page)).toContainText('Nothing is due');
+  await press(page, 'Back');
   await press(page, 'Clear');
   await page.getByLabel('Delivery from').fill(inDays(40));
   await expect(cards(page)).toHaveText([/Pineapple/]);
@@ -44,6 +48,36 @@ test('the history is searched, filtered and totalled', async ({ server, open }) 
   await expect(cards(page)).toHaveText([/Pineapple/]);
   await press(page, 'Remove Tropical Muñoz');
   await expect(cards(page)).toHaveCount(3);
+});
+
+test('March’s avocado order is found by month and word, says what arrived, and leaves as a PDF', async ({
+  server,
+  open,
+}) => {
+  const pair = await linkedPair(server);
+  const year = new Date().getUTCFullYear() + 1;
+  const avocados = await publishOffer(pair.supplier, { product: 'Avocado', variety: 'Hass' });
+  const deliver = async (offer, day, reception?) =>
+    finish(pair, await placeOrder(pair.buyer, offer, { deliveryDate: `${year}-${day}` }), reception);
+  const wanted = await deliver(avocados, '03-31', { acceptedPackages: 18, note: 'Two crushed' });
+  await deliver(avocados, '04-01');
+  await deliver(await publishOffer(pair.supplier), '03-01');
+
+  for (const [person, side] of [
+    [pair.buyer, 'buyer'],
+    [pair.supplier, 'supplier'],
+  ]) {
+    const page = await open(person);
+    await page.clock.setSystemTime(`${year}-06-15T12:00Z`);
+    await page.goto(`/${side}/orders?tab=finished`);
+    await shown(page, `March ${year}`).first().click();
+    await expect(cards(page)).toHaveText([/Avocado/, /Orange/]);
+    await page.getByRole('searchbox').fill('avoc');
+    await expect(cards(page)).toHaveCount(1);
+    await cards(page).click();
+    await expect(page.getByTestId('order-reception')).toContainText(/20 packages.*18 packages.*Two crushed.*€216\.00/);
+    expect((await downloadBy(page, 'Get this order as a PDF')).name).toBe(`Order ${wanted.number}.pdf`);
+  }
 });
 
 test('the history scrolls on past its first page, under the whole month’s subtotal', async ({ server, open }) => {

@@ -1,14 +1,14 @@
 import { HOUR_MS, toTimestamp } from '@fruit/domain/dates';
 import { inDays, link, linkedPair, newSupplier } from './support/actors';
-import { expect, press, shown, test } from './support/test';
+import { choose, fill } from './support/flows';
+import { expect, field, press, shown, test, visible } from './support/test';
 
-const status = (page) => page.getByTestId('tender-status').filter({ visible: true });
-const card = (page) => page.getByTestId('tender-card').filter({ visible: true });
-const field = (page, label) => page.getByLabel(label, { exact: true });
+const status = (page) => visible(page, 'tender-status');
+const card = (page) => visible(page, 'tender-card');
 const SOON_MS = 20_000;
 
-async function fillTender(page, changes = {}) {
-  const values = {
+const fillTender = (page, changes = {}) =>
+  fill(page, {
     Caliber: '3',
     Packaging: 'Carton',
     Packages: '100',
@@ -18,9 +18,7 @@ async function fillTender(page, changes = {}) {
     'Delivery until': inDays(5),
     'Deadline for bids': toTimestamp(Date.now() + HOUR_MS).slice(0, 16),
     ...changes,
-  };
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
-}
+  });
 
 const launch = (buyer, supplier, msToDeadline) =>
   buyer.post('/tenders', {
@@ -47,9 +45,7 @@ test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and
   const buying = await open(buyer);
   await buying.getByTestId('stat-tenders-value').click();
   await press(buying, 'New tender');
-  await buying.getByRole('button', { name: /^Product/ }).click();
-  await buying.getByRole('dialog').getByRole('searchbox').fill('orange');
-  await buying.getByRole('dialog').getByText('Orange', { exact: true }).first().click();
+  await choose(buying, 'Product', 'Orange');
   await fillTender(buying);
   await press(buying, 'Invite all');
   await press(buying, 'Launch tender');
@@ -90,6 +86,8 @@ test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and
     await expect(page).toHaveURL(`/tenders/${items[0].tenderId}`);
     await expect(status(page)).toHaveText('Awarded');
   }
+  await buying.goto('/tenders');
+  await expect(card(buying)).toContainText('Agrumes du Cap, at €10.75/package');
 });
 
 test('Acceptance check 8: Late bid, after the deadline a bid fails with "Tender closed."', async ({ server, open }) => {

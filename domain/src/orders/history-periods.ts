@@ -5,9 +5,11 @@ export type Period = (typeof PERIODS)[number];
 
 export const monthOf = (date: string): string => date.slice(0, 7);
 
-export const monthAfter = (month: string): string => monthOf(addDays(`${month}-01`, 31));
+const monthAfter = (month: string): string => monthOf(addDays(`${month}-01`, 31));
 
-const daysOfMonth = (month: string) => ({ from: `${month}-01`, to: addDays(`${monthAfter(month)}-01`, -1) });
+const monthBefore = (month: string): string => monthOf(addDays(`${month}-01`, -1));
+
+export const daysOfMonth = (month: string) => ({ from: `${month}-01`, to: addDays(`${monthAfter(month)}-01`, -1) });
 
 const daysOfYear = (year: number) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
@@ -15,7 +17,7 @@ const daysOfYear = (year: number) => ({ from: `${year}-01-01`, to: `${year}-12-3
 export function daysOfPeriod(period: Period, today: string): { from: string; to: string } {
   const year = Number(today.slice(0, 4));
   if (period === 'thisMonth') return daysOfMonth(monthOf(today));
-  if (period === 'lastMonth') return daysOfMonth(monthOf(addDays(`${monthOf(today)}-01`, -1)));
+  if (period === 'lastMonth') return daysOfMonth(monthBefore(monthOf(today)));
   return daysOfYear(period === 'thisYear' ? year : year - 1);
 }
 
@@ -25,3 +27,10 @@ export function monthsBetween(first: string, last: string): string[] {
   for (let month = first; month <= last; month = monthAfter(month)) months.push(month);
   return months;
 }
+
+/** The months before last month, latest first, back to this month a year ago. */
+export const earlierMonths = (today: string): string[] =>
+  monthsBetween(
+    `${Number(today.slice(0, 4)) - 1}${today.slice(4, 7)}`,
+    monthBefore(monthBefore(monthOf(today))),
+  ).reverse();

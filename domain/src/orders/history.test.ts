@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { agendaOf } from './history-agenda';
-import { daysOfPeriod, monthsBetween } from './history-periods';
+import { daysOfPeriod, earlierMonths, monthsBetween } from './history-periods';
 
 it('puts what awaits one’s own side first, then what is overdue, each soonest first', () => {
   const orders = [
@@ -36,4 +36,9 @@ it.each([
 
 it('counts months across the end of a year', () => {
   expect(monthsBetween('2026-11', '2027-03')).toEqual(['2026-11', '2026-12', '2027-01', '2027-02', '2027-03']);
+});
+
+it('offers the months from the one before last back to this month a year ago', () => {
+  const months = earlierMonths('2027-01-31');
+  expect([months.length, months[0], months.at(-1)]).toEqual([11, '2026-11', '2026-01']);
 });

@@ -19,7 +19,6 @@ export const orderFilters = z.object({
 export type OrderFilters = z.output<typeof orderFilters>;
 
 export const orderListQuery = orderFilters.extend(pageQuery.shape);
-export type OrderListQuery = z.output<typeof orderListQuery>;
 
 /** Of finished orders on one side in one currency, from the packages accepted. */
 const figures = z.object({

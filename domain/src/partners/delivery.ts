@@ -22,6 +22,14 @@ export interface DeliveryContext {
 export const deliversOn = ({ deliveryWeekdays }: Terms, date: string): boolean =>
   !deliveryWeekdays?.length || deliveryWeekdays.includes(weekdayOf(date));
 
+/** "Mon–Fri" for a run of three days or more, else each day. */
+export function listWeekdays(days: number[], nameOf: (weekday: number) => string): string {
+  const [first = 0] = days;
+  const last = first + days.length - 1;
+  const isRun = days.length > 2 && days.at(-1) === last;
+  return isRun ? `${nameOf(first)}–${nameOf(last)}` : days.map(nameOf).join(', ');
+}
+
 export function deliveryDayFrom(terms: Terms, date: string): string {
   return deliversOn(terms, date) ? date : deliveryDayFrom(terms, addDays(date, 1));
 }

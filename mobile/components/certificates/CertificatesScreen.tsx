@@ -2,10 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { DataList } from '@/components/data/DataList';
 import { Screen } from '@/components/layout/Screen';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCertificateActions } from '@/hooks/certificates/useCertificateActions';
 import { useCertificateRemoval } from '@/hooks/certificates/useCertificateRemoval';
 import { useCertificates } from '@/hooks/certificates/useCertificates';
+import { useLinkWith } from '@/hooks/partners/useLinks';
 import { useCanAct, useCompany } from '@/hooks/session';
 import { CertificateCard } from './CertificateCard';
 
@@ -16,6 +18,7 @@ export function CertificatesScreen() {
   const supplierId = useLocalSearchParams<{ supplierId?: string }>().supplierId || ownId;
   const mayManage = useCanAct('supplier') && supplierId === ownId;
   const query = useCertificates(supplierId);
+  const supplierName = useLinkWith(supplierId, 'buyer').data?.partner.name;
   const actions = useCertificateActions();
   const removal = useCertificateRemoval('remove');
 
@@ -35,6 +38,13 @@ export function CertificatesScreen() {
         grid
         query={query}
         items={query.data}
+        header={
+          supplierName ? (
+            <AppText variant="heading" role="heading" aria-level={2}>
+              {supplierName}
+            </AppText>
+          ) : undefined
+        }
         keyOf={({ id }) => id}
         renderItem={(certificate) => (
           <CertificateCard certificate={certificate} actions={actions} removal={mayManage ? removal : undefined} />

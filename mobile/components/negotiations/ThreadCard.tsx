@@ -3,6 +3,7 @@ import type { Message, Thread } from '@fruit/domain/negotiations/schema';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ProductIcon } from '@/components/catalog/ProductIcon';
+import { dotted } from '@/components/market/OfferFacts';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
@@ -17,7 +18,7 @@ export function ThreadCard({ thread, side }: { thread: Thread; side: Side }) {
     <Card
       testID="thread-card"
       title={thread[`${otherSide(side)}Name`]}
-      subtitle={`${productName(goods.productId)} ${goods.variety}`}
+      subtitle={dotted(productName(goods.productId), goods.variety)}
       leading={<ProductIcon productId={goods.productId} />}
       badge={<ThreadBadge thread={thread} side={side} />}
       onPress={() => router.push(`/threads/${thread.id}`)}

@@ -4,6 +4,7 @@ import { pricePerKg } from '@fruit/domain/units';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ProductIcon } from '@/components/catalog/ProductIcon';
+import { dotted } from '@/components/market/OfferFacts';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Stack';
@@ -22,7 +23,7 @@ export function ThreadSubject({ thread: { goods, offer, offerId }, side }: { thr
     <Card
       testID="thread-subject"
       style={styles.pinned}
-      title={`${productName(goods.productId)} ${goods.variety}`}
+      title={dotted(productName(goods.productId), goods.variety)}
       subtitle={[packText(goods), stock].filter(Boolean).join('\n')}
       leading={<ProductIcon productId={goods.productId} />}
       onPress={offer && side === 'buyer' ? () => router.push(`/offers/${offerId}`) : undefined}

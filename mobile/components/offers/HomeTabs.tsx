@@ -46,7 +46,7 @@ export function HomeTabs<Name extends string>({ tabs, current, onChange }: HomeT
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  tabs: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: colors.border },
   tab: {
     flex: 1,
     alignItems: 'center',

@@ -2,6 +2,7 @@ import type { Order } from '@fruit/domain/orders/schema';
 import { figuresOf } from '@fruit/domain/orders/history-figures';
 import { dotted } from '@/components/market/OfferFacts';
 import { currentLanguage, i18n } from '@/locales/i18n';
+import { formatDate } from '@/utils/dates';
 import { formatWeight } from '@/utils/numbers';
 
 /** The product under the name that it had when it was ordered. */
@@ -21,3 +22,9 @@ export function quantityText(order: Order): string {
 export const palletsText = (pallets: number): string => i18n.t('pallets', { count: Math.round(pallets * 100) / 100 });
 
 export const isVoid = ({ status }: Order): boolean => status === 'rejected' || status === 'cancelled';
+
+/** French and Spanish write a month's name in lower case, except where it stands alone. */
+export function monthTitle(month: string): string {
+  const name = formatDate(month, 'month');
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}

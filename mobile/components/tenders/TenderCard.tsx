@@ -3,6 +3,7 @@ import type { Tender } from '@fruit/domain/tenders/schema';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ProductIcon } from '@/components/catalog/ProductIcon';
+import { dotted } from '@/components/market/OfferFacts';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
 import { useProductName } from '@/hooks/catalog/useProductName';
@@ -14,9 +15,18 @@ import { TenderBadge } from './TenderBadge';
 export function TenderCard({ tender, side }: { tender: Tender; side: Side }) {
   const { t } = useTranslation(['tenders', 'common']);
   const productName = useProductName();
-  const [lowest] = tender.bids;
-  const price = lowest && formatUnitPrice(lowest.pricePerPackage, tender.currency, 'package');
-  const bids = side === 'buyer' ? t('card.bids', { count: tender.bids.length, price }) : t('card.ownBid', { price });
+
+  function bidsText() {
+    const winning = tender.bids.find(({ id }) => id === tender.awardedBidId);
+    const shown = winning ?? tender.bids[0];
+    if (!shown) return t(`card.noBid.${side}`);
+    const price = formatUnitPrice(shown.pricePerPackage, tender.currency, 'package');
+    if (side === 'supplier') return t('card.ownBid', { price });
+    return winning
+      ? t('card.awarded', { supplier: winning.supplierName, price })
+      : t('card.bids', { count: tender.bids.length, price });
+  }
+
   return (
     <Card
       testID="tender-card"
@@ -26,16 +36,13 @@ export function TenderCard({ tender, side }: { tender: Tender; side: Side }) {
       badge={<TenderBadge tender={tender} />}
       onPress={() => router.push(`/tenders/${tender.id}`)}
     >
-      <IconRow
-        icon="inventory-2"
-        text={[t('common:packages', { count: tender.packages }), packText(tender)].filter(Boolean).join(' · ')}
-      />
+      <IconRow icon="inventory-2" text={dotted(t('common:packages', { count: tender.packages }), packText(tender))} />
       <IconRow
         icon="local-shipping"
         text={t('window', { from: formatDate(tender.deliveryFrom, 'short'), to: formatDate(tender.deliveryTo) })}
       />
       <IconRow icon="schedule" text={t('card.deadline', { deadline: formatDateTime(tender.deadline) })} />
-      {tender.status !== 'draft' && <IconRow icon="gavel" text={lowest ? bids : t(`card.noBid.${side}`)} />}
+      {tender.status !== 'draft' && <IconRow icon="gavel" text={bidsText()} />}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ function targetText({ targetPrice, netWeightKg, currency }: Tender): string | un
 }
 
 export function TenderFacts({ tender, isBuyer }: { tender: Tender; isBuyer: boolean }) {
-  const { t } = useTranslation(['tenders', 'common']);
+  const { t } = useTranslation(['tenders', 'orders', 'common']);
   const productName = useProductName();
   const { packages, netWeightKg } = tender;
   return (
@@ -35,7 +35,7 @@ export function TenderFacts({ tender, isBuyer }: { tender: Tender; isBuyer: bool
         {!isBuyer && <ValueRow label={t('common:roles.buyer')} value={tender.buyerName} />}
         <ValueRow label={t('fields.caliber')} value={tender.caliber} />
         <ValueRow label={t('fields.packaging')} value={tender.packaging} />
-        <ValueRow label={t('fields.netWeight')} value={netWeightKg && formatWeight(netWeightKg)} />
+        <ValueRow label={t('orders:detail.netWeight')} value={netWeightKg && formatWeight(netWeightKg)} />
         <ValueRow
           label={t('fields.delivery')}
           value={t('window', { from: formatDate(tender.deliveryFrom, 'short'), to: formatDate(tender.deliveryTo) })}

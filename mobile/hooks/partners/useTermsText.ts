@@ -1,3 +1,4 @@
+import { listWeekdays } from '@fruit/domain/partners/delivery';
 import type { Terms } from '@fruit/domain/partners/terms';
 import { useTranslation } from 'react-i18next';
 import { formatWeekday } from '@/utils/dates';
@@ -10,14 +11,6 @@ export interface TermLine {
 }
 
 const DAYS_IN_WEEK = 7;
-
-/** "Mon–Fri" for a run of three days or more, else each day. */
-function listDays(days: number[]): string {
-  const [first = 0] = days;
-  const last = first + days.length - 1;
-  const isRun = days.length > 2 && days.at(-1) === last;
-  return isRun ? `${formatWeekday(first)}–${formatWeekday(last)}` : days.map(formatWeekday).join(', ');
-}
 
 const cityOf = (timeZone: string) => timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 
@@ -38,7 +31,7 @@ export function useTermsText() {
     if (deliveryWeekdays?.length) {
       add(
         t('terms.deliveryDays'),
-        deliveryWeekdays.length === DAYS_IN_WEEK ? t('terms.everyDay') : listDays(deliveryWeekdays),
+        deliveryWeekdays.length === DAYS_IN_WEEK ? t('terms.everyDay') : listWeekdays(deliveryWeekdays, formatWeekday),
       );
     }
     if (cutoffTime) {

@@ -29,6 +29,7 @@ export default {
     deadline: 'Deadline: {{deadline}}',
     bids_one: '{{count, number}} bid, at {{price}}',
     bids_other: '{{count, number}} bids, from {{price}}',
+    awarded: '{{supplier}}, at {{price}}',
     ownBid: 'Your bid: {{price}}',
     noBid: {
       buyer: 'No bids',

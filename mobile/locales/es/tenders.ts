@@ -31,6 +31,7 @@ export default {
     deadline: 'Plazo: {{deadline}}',
     bids_one: '{{count, number}} puja, a {{price}}',
     bids_other: '{{count, number}} pujas, desde {{price}}',
+    awarded: '{{supplier}}, a {{price}}',
     ownBid: 'Su puja: {{price}}',
     noBid: {
       buyer: 'Sin pujas',

@@ -31,6 +31,7 @@ export default {
     deadline: 'Date limite : {{deadline}}',
     bids_one: '{{count, number}} réponse, à {{price}}',
     bids_other: '{{count, number}} réponses, dès {{price}}',
+    awarded: '{{supplier}}, à {{price}}',
     ownBid: 'Votre réponse : {{price}}',
     noBid: {
       buyer: 'Aucune réponse',

@@ -55,8 +55,10 @@ function StatusNotice({ order, side }: { order: Order; side: Side }) {
   const { t } = useTranslation('orders');
   const { status, history } = order;
   const reason = history.at(-1)?.note;
-  if (isVoid(order) && reason)
-    return <Notice tone={STATUS_LOOKS[status].tone} title={t('detail.reason')} message={reason} />;
+  if (isVoid(order)) {
+    const due = t('detail.nothingDue');
+    return <Notice tone={STATUS_LOOKS[status].tone} title={reason ? due : undefined} message={reason || due} />;
+  }
   if (status === 'placed' && side === 'buyer') return <Notice icon="schedule" message={t('detail.awaitsSupplier')} />;
   if (status === 'delivered') return <Notice icon="fact-check" message={t(`detail.awaitsReception.${side}`)} />;
   return null;
@@ -107,15 +109,15 @@ function LoadedOrder({ order, query }: { order: Order; query: OrderQuery }) {
       <ReceptionSection order={order} />
       <OrderSection order={order} />
       <PriceSection order={order} />
+      <OrderLinks order={order} side={side} />
       <GoodsSection snapshot={offerSnapshot} />
       <Section title={t('partners:terms.title')} gap="xs">
         <TermsRows terms={offerSnapshot.terms} />
       </Section>
       <CertificateRows certificates={offerSnapshot.certificates} on={order.deliveryDate} />
       <OrderTimeline order={order} />
-      <PartySection title={t('common:roles.supplier')} company={offerSnapshot.supplier} />
+      <PartySection title={t('partner.buyer')} company={offerSnapshot.supplier} />
       <PartySection title={t('common:roles.buyer')} company={offerSnapshot.buyer} />
-      <OrderLinks order={order} side={side} />
       {offered.length > 0 && <OrderPdfButton order={order} variant="outline" />}
       <StepDialog steps={steps} />
     </Screen>

@@ -31,7 +31,7 @@ export function ReceptionSection({ order }: { order: Order }) {
           <ValueRow
             label={t('detail.shortfall')}
             color="danger"
-            value={dotted(count(shortfall), money(amount - order.total))}
+            value={dotted(count(shortfall), money(order.total - amount))}
           />
           <ValueRow label={t('detail.reason')} value={order.history.at(-1)?.note} />
         </>
@@ -69,7 +69,7 @@ export function PriceSection({ order }: { order: Order }) {
   const { prices } = figuresOf(order);
   const { currency, pricePerPackage: agreed } = order;
   const offered = order.offerSnapshot.pricePerPackage;
-  const change = agreed !== offered && formatPercent(percentOver(agreed, offered), { signed: true });
+  const change = agreed === offered ? '' : ` (${formatPercent(percentOver(agreed, offered), { signed: true })})`;
   return (
     <Section title={t('detail.price')} gap="xs" testID="order-prices">
       {order.source === 'negotiation' && (
@@ -79,10 +79,7 @@ export function PriceSection({ order }: { order: Order }) {
             color="secondary"
             value={formatUnitPrice(offered, currency, 'package')}
           />
-          <ValueRow
-            label={t('detail.agreedPrice')}
-            value={dotted(formatUnitPrice(agreed, currency, 'package'), change)}
-          />
+          <ValueRow label={t('detail.agreedPrice')} value={formatUnitPrice(agreed, currency, 'package') + change} />
         </>
       )}
       {PRICE_UNITS.map((unit) => {
@@ -96,6 +93,9 @@ export function PriceSection({ order }: { order: Order }) {
     </Section>
   );
 }
+
+/** The market's own words for these would read as if they were the order's, or today's. */
+const RELABELLED = ['netWeight', 'available', 'validUntil'] as const;
 
 export function GoodsSection({ snapshot }: { snapshot: OfferSnapshot }) {
   const { t } = useTranslation(['market', 'orders', 'common']);
@@ -115,10 +115,14 @@ export function GoodsSection({ snapshot }: { snapshot: OfferSnapshot }) {
     available: availablePackages === null ? null : t('common:packages', { count: availablePackages }),
     validUntil: validUntil && formatDateTime(validUntil),
   };
+  function labelOf(name: keyof typeof facts) {
+    const own = RELABELLED.find((each) => each === name);
+    return own ? t(`orders:detail.${own}`) : t(`fields.${name}`);
+  }
   return (
     <Section title={t('orders:detail.goods')} gap="xs" testID="order-snapshot">
       {(Object.keys(facts) as (keyof typeof facts)[]).map((name) => (
-        <ValueRow key={name} label={t(`fields.${name}`)} value={facts[name]} />
+        <ValueRow key={name} label={labelOf(name)} value={facts[name]} />
       ))}
     </Section>
   );

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { dotted } from '@/components/market/OfferFacts';
 import { useFinishedOrders } from '@/hooks/orders/useFinishedOrders';
 import type { OrderFilterState } from '@/hooks/orders/useOrderFilters';
-import { formatDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/numbers';
+import { monthTitle } from '../order-texts';
 import { HistoryFigures } from './HistoryFigures';
 import { OrderList } from './OrderList';
-
-const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function FinishedOrders({ state }: { state: OrderFilterState }) {
   const { t } = useTranslation('orders');
@@ -21,7 +19,7 @@ export function FinishedOrders({ state }: { state: OrderFilterState }) {
     () =>
       [...new Set(orders.map(({ deliveryDate }) => monthOf(deliveryDate)))].map((month) => ({
         key: month,
-        title: capitalised(formatDate(month, 'month')),
+        title: monthTitle(month),
         subtotals: (summary?.months ?? [])
           .filter((figures) => figures.month === month && !summaryIsBehind)
           .map((figures) =>

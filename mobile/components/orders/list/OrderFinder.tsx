@@ -1,4 +1,4 @@
-import { daysOfPeriod, PERIODS } from '@fruit/domain/orders/history-periods';
+import { daysOfMonth, daysOfPeriod, earlierMonths, PERIODS } from '@fruit/domain/orders/history-periods';
 import { statusesIn } from '@fruit/domain/orders/history-rules';
 import type { OrderStatus } from '@fruit/domain/orders/status';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import type { OrderFilterState } from '@/hooks/orders/useOrderFilters';
 import { useToday } from '@/hooks/orders/useToday';
 import { useLinkWith } from '@/hooks/partners/useLinks';
 import { formatDate } from '@/utils/dates';
+import { monthTitle } from '../order-texts';
 
 type FinderProps = { state: OrderFilterState };
 
@@ -75,10 +76,15 @@ function FilterChips({ state }: FinderProps) {
   const productName = useProductName();
   const today = useToday();
   const { tab, from, to, partnerId, productId, status } = state.filters;
-  const presets = (tab === 'finished' ? PERIODS : []).map((period) => {
-    const days = daysOfPeriod(period, today);
-    return { period, days, selected: days.from === from && days.to === to };
-  });
+  const periods = [
+    ...PERIODS.map((period) => ({ label: t(`period.${period}`), days: daysOfPeriod(period, today) })),
+    ...earlierMonths(today).map((month) => ({ label: monthTitle(month), days: daysOfMonth(month) })),
+  ];
+  const presets = (tab === 'finished' ? periods : []).map(({ label, days }) => ({
+    label,
+    days,
+    selected: days.from === from && days.to === to,
+  }));
   const hasOwnRange = Boolean(from || to) && !presets.some(({ selected }) => selected);
   if (presets.length === 0 && !hasOwnRange && !partnerId && !productId && !status) return null;
   return (
@@ -94,13 +100,8 @@ function FilterChips({ state }: FinderProps) {
           onRemove={() => state.narrow(ANY_DATE)}
         />
       )}
-      {presets.map(({ period, days, selected }) => (
-        <Chip
-          key={period}
-          label={t(`period.${period}`)}
-          selected={selected}
-          onPress={() => state.narrow(selected ? ANY_DATE : days)}
-        />
+      {presets.map(({ label, days, selected }) => (
+        <Chip key={label} label={label} selected={selected} onPress={() => state.narrow(selected ? ANY_DATE : days)} />
       ))}
     </ChipRow>
   );

@@ -1,3 +1,4 @@
+import { listWeekdays } from '@fruit/domain/partners/delivery';
 import type { OrderFacts } from '../facts';
 import type { Reader } from '../reader';
 
@@ -40,7 +41,7 @@ export function priceDetails(
     [pdf.offerValidUntil, ifKnown(validUntil, reader.moment)],
     [fields.incoterm, incoterm],
     [fields.paymentDays, ifKnown(terms.paymentDays, reader.number)],
-    [pdf.deliveryDays, weekdays.length === 7 ? pdf.everyDay : weekdays.map(reader.weekday).join(', ')],
+    [pdf.deliveryDays, weekdays.length === 7 ? pdf.everyDay : listWeekdays(weekdays, reader.weekday)],
     [pdf.cutoff, terms.cutoffTime],
     [pdf.minimum, ifKnown(terms.minimumPackages, reader.number)],
   ]);
