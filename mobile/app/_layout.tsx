@@ -5,19 +5,28 @@ import { RootStack } from '@/components/shell/RootStack';
 import { useStartUp } from '@/hooks/shell/useStartUp';
 import { queryClient } from '@/services/query-client';
 import { useNavigationTheme } from '@/styles/navigation';
+import { ThemeContext, useDeviceTheme } from '@/styles/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
+function ThemedStack() {
+  return (
+    <ThemeProvider value={useNavigationTheme()}>
+      <StatusBar style="auto" />
+      <RootStack />
+    </ThemeProvider>
+  );
+}
+
 export default function RootLayout() {
   const ready = useStartUp();
-  const theme = useNavigationTheme();
+  const theme = useDeviceTheme();
   if (!ready) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <ThemeProvider value={theme}>
-        <StatusBar style="auto" />
-        <RootStack />
-      </ThemeProvider>
+      <ThemeContext value={theme}>
+        <ThemedStack />
+      </ThemeContext>
     </QueryClientProvider>
   );
 }

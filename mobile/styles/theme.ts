@@ -1,5 +1,5 @@
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
-import { create } from 'zustand';
+import { createContext, useContext } from 'react';
+import { Appearance, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 import { fonts, radius, shadows, sizes, space, typography } from './tokens';
 
@@ -14,14 +14,12 @@ const themes: Record<Theme['scheme'], Theme> = {
   dark: { ...tokens, scheme: 'dark', colors: darkColors },
 };
 
-const deviceTheme = () => themes[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+/** A context, since every text and icon reads the theme, and a subscription for each would slow down every screen. */
+export const ThemeContext = createContext(themes[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light']);
 
-// One listener for the app, where `useColorScheme` would add one for each text and icon.
-const useThemeStore = create(() => ({ theme: deviceTheme() }));
-Appearance.addChangeListener(() => useThemeStore.setState({ theme: deviceTheme() }));
-const selectTheme = (state: { theme: Theme }) => state.theme;
+export const useDeviceTheme = (): Theme => themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
 
-export const useTheme = (): Theme => useThemeStore(selectTheme);
+export const useTheme = (): Theme => useContext(ThemeContext);
 
 /** Makes a hook that returns the style sheet for the current theme. Each theme's sheet is built once. */
 export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (theme: Theme) => Sheet): () => Sheet {

@@ -5,6 +5,7 @@ import { Platform, RefreshControl, View } from 'react-native';
 import { AddButton, type AddButtonProps } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useAfterPaint } from '@/hooks/kit/useAfterPaint';
 import { useRefresh } from '@/hooks/kit/useRefresh';
 import { useOnline } from '@/stores/connection';
 import { makeStyles, useIsWide, useTheme } from '@/styles/theme';
@@ -42,6 +43,9 @@ interface DataListProps<Item> {
   testID?: string;
 }
 
+// FlashList would draw the first screen two rows at a time, and lay out the page after each pair.
+const FIRST_SCREENFUL = { initialDrawBatchSize: 10 };
+
 /** A list with all its states. It goes in a `<Screen scroll={false}>`. Rows are recycled: keep no state in them. */
 export function DataList<Item>(props: DataListProps<Item>) {
   const { query, items = [], renderItem, keyOf, empty, header, footer, add, grid, flush } = props;
@@ -52,6 +56,7 @@ export function DataList<Item>(props: DataListProps<Item>) {
   const columns = useIsWide() && grid ? 2 : 1;
   const { refreshing, refresh } = useRefresh(query.refetch);
   const hasRows = items.length > 0;
+  const drawsAhead = useAfterPaint(hasRows);
   const failed = Boolean(query.error);
   const offersRefresh = Platform.OS === 'web' && !props.hideRefreshButton && !query.isLoading && (hasRows || !failed);
 
@@ -72,6 +77,8 @@ export function DataList<Item>(props: DataListProps<Item>) {
         numColumns={columns}
         keyExtractor={keyOf}
         CellRendererComponent={ListCell}
+        drawDistance={drawsAhead ? undefined : 0}
+        overrideProps={FIRST_SCREENFUL}
         renderItem={({ item, index }) =>
           flush ? renderItem(item, index) : <View style={styles.cell}>{renderItem(item, index)}</View>
         }

@@ -4,8 +4,6 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import '@/locales/i18n';
 import { Select } from './Select';
 
-jest.mock('@expo/vector-icons/MaterialIcons', () => 'MaterialIcons');
-
 const options = [
   { value: 30, label: '30 days' },
   { value: 60, label: '60 days' },

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Dialog } from '@/components/dialogs/Dialog';
@@ -34,6 +34,13 @@ export function Select<Value>({ options, value, onChange, placeholder, disabled,
     options.find((option) => option.value === value) ?? options.find((option) => !value && option.value === '');
   const invalid = frame.error !== undefined;
 
+  const items = useMemo(
+    () =>
+      options.map((option) => (
+        <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
+      )),
+    [options],
+  );
   // The web's picker hands values back as text, so the choice is found by its position.
   const prompts = chosen ? [] : [<Picker.Item key="prompt" value="" label={placeholder ?? t('choose')} />];
   const picker = (
@@ -50,12 +57,7 @@ export function Select<Value>({ options, value, onChange, placeholder, disabled,
       itemStyle={styles.wheel}
       style={Platform.OS !== 'ios' && [styles.picker, !chosen && styles.prompting]}
     >
-      {[
-        ...prompts,
-        ...options.map((option) => (
-          <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
-        )),
-      ]}
+      {[...prompts, ...items]}
     </Picker>
   );
 

@@ -10,16 +10,15 @@ import { EmptyState } from '@/components/data/EmptyState';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Row, Stack } from '@/components/ui/Stack';
-import { useGroupSummary } from '@/hooks/market/useGroupSummary';
+import { groupSummary } from '@/hooks/market/group-summary';
 import { useLiveOffer } from '@/hooks/market/useLiveOffer';
 import { useMarketStatus } from '@/hooks/market/useMarketStatus';
 import { useProductOffers } from '@/hooks/market/useProductOffers';
+import { useRowView, type RowView } from '@/hooks/market/useRowView';
 import { useScrollAnchor } from '@/hooks/market/useScrollAnchor';
 import { useSieve } from '@/hooks/market/useSieve';
 import { useSteadyMarket } from '@/hooks/market/useSteadyMarket';
-import { useCompany, useUnit } from '@/hooks/session';
 import { exactPricePerKg, percentOver } from '@/stores/market/figures';
-import { useIsWide } from '@/styles/theme';
 import { formatPercent, formatUnitPrice } from '@/utils/numbers';
 import { NoMatch } from './MarketEmpty';
 import { MarketFinder } from './MarketFinder';
@@ -28,18 +27,17 @@ import { OfferRow } from './OfferRow';
 import { UnitSwitch } from './UnitSwitch';
 
 /** An offer's row, with how it stands against the cheapest. Prices in two currencies are never compared. */
-function ComparedRow({ listed, cheapest, wide }: { listed: Offer; cheapest: Offer | undefined; wide: boolean }) {
+function ComparedRow({ listed, cheapest, view }: { listed: Offer; cheapest: Offer | undefined; view: RowView }) {
   const { t } = useTranslation('market');
-  const unit = useUnit();
   const live = useLiveOffer(listed.id);
   const offer = live ?? listed;
   const comparable = offer.currency === cheapest?.currency;
   const best = comparable && live !== undefined && comparePricePerKg(offer, cheapest) === 0;
   const gap =
     comparable && formatPercent(percentOver(exactPricePerKg(offer), exactPricePerKg(cheapest)), { signed: true });
-  const foreign = offer.currency !== useCompany().currency;
+  const foreign = offer.currency !== view.homeCurrency;
   return (
-    <OfferRow listed={listed} wide={wide} best={best}>
+    <OfferRow listed={listed} view={view} best={best}>
       <Row style={{ minHeight: 26 }}>
         {best && <Badge tone="success" icon="verified" label={t('compare.cheapest')} />}
         {foreign && (
@@ -47,7 +45,7 @@ function ComparedRow({ listed, cheapest, wide }: { listed: Offer; cheapest: Offe
         )}
         <AppText variant="caption" color="accent" numberOfLines={1} grow>
           {dotted(
-            unit !== 'kg' && formatUnitPrice(priceIn('kg', offer), offer.currency, 'kg'),
+            view.unit !== 'kg' && formatUnitPrice(priceIn('kg', offer), offer.currency, 'kg'),
             !best && gap && t('compare.dearer', { percent: gap }),
           )}
         </AppText>
@@ -71,15 +69,15 @@ function NothingOnOffer({ productId }: { productId: string }) {
 
 export function CompareList({ productId }: { productId: string }) {
   const { t } = useTranslation('market');
-  const wide = useIsWide();
-  const { currency } = useCompany();
+  const view = useRowView();
+  const { wide, homeCurrency } = view;
   const sieve = useSieve(productId);
   const { byProduct, handWatchers } = useSteadyMarket(sieve);
   const listed = useMemo(() => sieve(productId, byProduct.get(productId) ?? []), [sieve, productId, byProduct]);
   const live = useProductOffers(productId, sieve);
-  const { counts, range } = useGroupSummary(live);
+  const { counts, range } = groupSummary(live, view);
   const [first] = live;
-  const cheapest = first?.currency === currency || first?.currency === live.at(-1)?.currency ? first : undefined;
+  const cheapest = first?.currency === homeCurrency || first?.currency === live.at(-1)?.currency ? first : undefined;
 
   const header = (
     <>
@@ -108,7 +106,7 @@ export function CompareList({ productId }: { productId: string }) {
       query={useMarketStatus()}
       items={listed}
       keyOf={(offer) => offer.id}
-      renderItem={(offer) => <ComparedRow listed={offer} cheapest={cheapest} wide={wide} />}
+      renderItem={(offer) => <ComparedRow listed={offer} cheapest={cheapest} view={view} />}
       empty={byProduct.has(productId) ? <NoMatch /> : <NothingOnOffer productId={productId} />}
       header={byProduct.has(productId) && header}
       listProps={useScrollAnchor(handWatchers)}

@@ -1,5 +1,5 @@
 import { searchProducts } from '@fruit/domain/catalog/search';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SearchSelect } from '@/components/form/SearchSelect';
@@ -26,10 +26,13 @@ const FilterField = memo(function FilterField({ filter, choices }: FilterFieldPr
   const nameOf = useFilterNames()[filter];
   const value = useMarketFilters(({ filters }) => filters[filter]);
   // What was chosen may have left the market since.
-  const options =
-    !value || choices.some((choice) => choice.value === value)
-      ? choices
-      : [{ value, label: nameOf(value) }, ...choices];
+  const departed = choices.some((choice) => choice.value === value) ? '' : value;
+  const options = useMemo(
+    () => (departed ? [{ value: departed, label: nameOf(departed) }, ...choices] : choices),
+    [departed, nameOf, choices],
+  );
+  const all = t('filter.all');
+  const optionsWithAll = useMemo(() => [{ value: '', label: all }, ...options], [all, options]);
   const field = {
     label: t(`fields.${filter}`),
     value,
@@ -42,9 +45,9 @@ const FilterField = memo(function FilterField({ filter, choices }: FilterFieldPr
   return (
     <View style={styles.field}>
       {filter === 'productId' ? (
-        <SearchSelect {...field} placeholder={t('filter.all')} options={options} search={findProducts} />
+        <SearchSelect {...field} placeholder={all} options={options} search={findProducts} />
       ) : (
-        <Select {...field} options={[{ value: '', label: t('filter.all') }, ...options]} />
+        <Select {...field} options={optionsWithAll} />
       )}
     </View>
   );

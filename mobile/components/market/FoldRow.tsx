@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainButton } from '@/components/ui/PlainBox';
+import { PlainText } from '@/components/ui/PlainText';
+import type { RowView } from '@/hooks/market/useRowView';
 import { makeStyles } from '@/styles/theme';
 
 interface FoldRowProps {
@@ -10,19 +10,19 @@ interface FoldRowProps {
   /** Zero while the group is unfolded. */
   hidden: number;
   onToggle: (productId: string, folding: boolean) => void;
+  view: RowView;
 }
 
-export const FoldRow = memo(function FoldRow({ productId, hidden, onToggle }: FoldRowProps) {
-  const { t } = useTranslation('market');
+export const FoldRow = memo(function FoldRow({ productId, hidden, onToggle, view }: FoldRowProps) {
   const styles = useStyles();
   const unfolded = hidden === 0;
   return (
-    <Touchable aria-expanded={unfolded} onPress={() => onToggle(productId, unfolded)} style={styles.row}>
-      <AppText variant="label" color="accent">
-        {unfolded ? t('group.less') : t('group.more', { number: hidden })}
-      </AppText>
+    <PlainButton expanded={unfolded} onPress={() => onToggle(productId, unfolded)} style={styles.row}>
+      <PlainText variant="label" color="accent">
+        {unfolded ? view.texts.less : view.texts.more(hidden)}
+      </PlainText>
       <Icon name={unfolded ? 'expand-less' : 'expand-more'} />
-    </Touchable>
+    </PlainButton>
   );
 });
 

@@ -1,40 +1,41 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ProductIcon } from '@/components/catalog/ProductIcon';
-import { IconButton } from '@/components/ui/IconButton';
+import { Icon } from '@/components/ui/Icon';
+import { PlainBox, PlainButton } from '@/components/ui/PlainBox';
 import { PlainLine, PlainText } from '@/components/ui/PlainText';
-import { Touchable } from '@/components/ui/Touchable';
-import { useProductName } from '@/hooks/catalog/useProductName';
-import { useFavourites } from '@/hooks/market/useFavourites';
-import { useGroupSummary } from '@/hooks/market/useGroupSummary';
+import { groupSummary } from '@/hooks/market/group-summary';
 import { useProductOffers } from '@/hooks/market/useProductOffers';
-import { useRowTexts } from '@/hooks/market/useRowTexts';
+import type { RowView } from '@/hooks/market/useRowView';
+import { toggleFavourite } from '@/stores/market/favourites';
 import type { OfferSieve } from '@/stores/market/matching';
 import { makeStyles } from '@/styles/theme';
 import { openCompare } from './links';
 
-export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { productId: string; sieve: OfferSieve }) {
-  const { t } = useTranslation('market');
-  const texts = useRowTexts();
+interface GroupHeaderProps {
+  productId: string;
+  name: string;
+  pinned: boolean;
+  sieve: OfferSieve;
+  view: RowView;
+}
+
+export const GroupHeader = memo(function GroupHeader({ productId, name, pinned, sieve, view }: GroupHeaderProps) {
+  const { texts } = view;
   const styles = useStyles();
-  const product = useProductName()(productId);
-  const { counts, range } = useGroupSummary(useProductOffers(productId, sieve));
-  const { favourites, toggle } = useFavourites();
-  const pinned = favourites.includes(productId);
+  const { counts, range } = groupSummary(useProductOffers(productId, sieve), view);
   return (
-    <View testID="product-group" style={styles.header}>
-      <Touchable
-        aria-label={texts.compareProduct(product)}
-        accessibilityHint={`${counts}, ${range}`}
+    <PlainBox testID="product-group" style={styles.header}>
+      <PlainButton
+        label={texts.compareProduct(name)}
+        hint={`${counts}, ${range}`}
         onPress={() => openCompare(productId)}
         style={styles.link}
       >
         <ProductIcon productId={productId} size={32} />
-        <View style={styles.text}>
+        <PlainBox style={styles.text}>
           <PlainLine>
             <PlainText variant="strong" weight="bold" fit="fill">
-              {product}
+              {name}
             </PlainText>
             <PlainText variant="caption" weight="semibold" color="accent">
               {`${texts.compare} ›`}
@@ -48,19 +49,20 @@ export const GroupHeader = memo(function GroupHeader({ productId, sieve }: { pro
               {range}
             </PlainText>
           </PlainLine>
-        </View>
-      </Touchable>
-      <IconButton
-        icon={pinned ? 'star' : 'star-border'}
-        color={pinned ? 'accent' : 'secondary'}
-        label={pinned ? t('group.unpin', { product }) : texts.pin(product)}
-        onPress={() => toggle(productId)}
-      />
-    </View>
+        </PlainBox>
+      </PlainButton>
+      <PlainButton
+        label={pinned ? texts.unpin(name) : texts.pin(name)}
+        onPress={() => toggleFavourite(productId)}
+        style={styles.star}
+      >
+        <Icon name={pinned ? 'star' : 'star-border'} size={24} color={pinned ? 'accent' : 'secondary'} />
+      </PlainButton>
+    </PlainBox>
   );
 });
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, space, sizes, radius }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,4 +81,11 @@ const useStyles = makeStyles(({ colors, space }) => ({
     paddingVertical: 6,
   },
   text: { flex: 1 },
+  star: {
+    width: sizes.target,
+    height: sizes.target,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

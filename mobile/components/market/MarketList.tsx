@@ -4,11 +4,12 @@ import { DataList } from '@/components/data/DataList';
 import { Loading } from '@/components/data/Loading';
 import { AwaitedPartners } from '@/components/partners/AwaitedPartners';
 import { WaitingPartners } from '@/components/partners/WaitingPartners';
+import { PlainCell } from '@/components/ui/PlainBox';
 import { useMarketLines } from '@/hooks/market/useMarketLines';
 import { useMarketStatus } from '@/hooks/market/useMarketStatus';
+import { useRowView } from '@/hooks/market/useRowView';
 import { useScrollAnchor } from '@/hooks/market/useScrollAnchor';
 import type { MarketLine } from '@/stores/market/groups';
-import { useIsWide } from '@/styles/theme';
 import { FoldRow } from './FoldRow';
 import { GroupHeader } from './GroupHeader';
 import { MarketEmpty, NoMatch } from './MarketEmpty';
@@ -19,17 +20,14 @@ import { StatCards } from './StatCards';
 const keyOf = (line: MarketLine) => line.key;
 const typeOf = (line: MarketLine) => line.type;
 
-// FlashList would draw the first screen two rows at a time, and lay out the page after each pair.
-const FIRST_SCREENFUL = { initialDrawBatchSize: 10 };
-
 // Made once: they read their own state, and need not be drawn again with the list.
 const cards = <StatCards />;
 const finder = <MarketFinder />;
 
 export function MarketList() {
-  const wide = useIsWide();
+  const view = useRowView();
   const status = useMarketStatus();
-  const { lines, headers, sieve, handWatchers, toggleFold, marketIsEmpty } = useMarketLines();
+  const { lines, headers, sieve, productName, favourites, handWatchers, toggleFold, marketIsEmpty } = useMarketLines();
   const list = useRef<FlashListRef<MarketLine>>(null);
 
   const toggle = useCallback(
@@ -45,9 +43,18 @@ export function MarketList() {
 
   const scrollProps = useScrollAnchor(handWatchers);
   const renderLine = (line: MarketLine) => {
-    if (line.type === 'offer') return <OfferRow listed={line.offer} wide={wide} />;
-    if (line.type === 'group') return <GroupHeader productId={line.productId} sieve={sieve} />;
-    return <FoldRow productId={line.productId} hidden={line.hidden} onToggle={toggle} />;
+    if (line.type === 'offer') return <OfferRow listed={line.offer} view={view} />;
+    if (line.type === 'group')
+      return (
+        <GroupHeader
+          productId={line.productId}
+          name={productName(line.productId)}
+          pinned={favourites.includes(line.productId)}
+          sieve={sieve}
+          view={view}
+        />
+      );
+    return <FoldRow productId={line.productId} hidden={line.hidden} onToggle={toggle} view={view} />;
   };
 
   if (status.isLoading) return <Loading />;
@@ -79,8 +86,8 @@ export function MarketList() {
       listProps={{
         ref: list,
         getItemType: typeOf,
+        CellRendererComponent: PlainCell,
         stickyHeaderIndices: headers,
-        overrideProps: FIRST_SCREENFUL,
         ...scrollProps,
       }}
     />

@@ -1,8 +1,7 @@
 import type { Offer } from '@fruit/domain/offers/schema';
-import { View } from 'react-native';
+import { PlainBox } from '@/components/ui/PlainBox';
 import { PlainLine, PlainText } from '@/components/ui/PlainText';
-import { useNow } from '@/hooks/kit/useNow';
-import type { RowTexts } from '@/hooks/market/useRowTexts';
+import type { RowView } from '@/hooks/market/useRowView';
 import { useCountries } from '@/hooks/useCountries';
 import { makeStyles } from '@/styles/theme';
 import { formatRelative } from '@/utils/dates';
@@ -11,8 +10,7 @@ import { OfferPrice, PriceMove } from './OfferPrice';
 
 interface OfferFactsProps {
   offer: Offer;
-  texts: RowTexts;
-  foreign: boolean;
+  view: RowView;
   /** It has left the market, and keeps its row until the list may move. */
   gone: boolean;
 }
@@ -21,8 +19,7 @@ export const dotted = (...parts: (string | null | false | undefined)[]): string 
 
 const STALE_PRICE_MS = 48 * 3_600_000;
 
-function useFactTexts({ offer, texts, gone }: OfferFactsProps) {
-  const now = useNow();
+function factTexts({ offer, view: { texts, now }, gone }: OfferFactsProps) {
   // Many suppliers already write the weight into the packaging: "Box 4 kg".
   const namesWeight = /\d\s*kg/i.test(offer.packaging);
   return {
@@ -45,8 +42,8 @@ function useFactTexts({ offer, texts, gone }: OfferFactsProps) {
 
 /** Three short lines, for a phone. What may be long comes last in its line, where it is cut first. */
 export function OfferLines(props: OfferFactsProps) {
-  const { offer, texts, foreign, gone } = props;
-  const { grade, pack, stock, organic, move, age } = useFactTexts(props);
+  const { offer, view, gone } = props;
+  const { grade, pack, stock, organic, move, age } = factTexts(props);
   return (
     <>
       <PlainLine>
@@ -56,7 +53,7 @@ export function OfferLines(props: OfferFactsProps) {
         <PlainText variant="caption" color="secondary" fit="grow">
           {offer.incoterm}
         </PlainText>
-        <OfferPrice offer={offer} foreign={foreign} texts={texts} />
+        <OfferPrice offer={offer} view={view} />
       </PlainLine>
       <PlainLine>
         {organic}
@@ -77,10 +74,10 @@ export function OfferLines(props: OfferFactsProps) {
 
 /** The same facts in aligned columns, where there is room. */
 export function OfferColumns(props: OfferFactsProps) {
-  const { offer, texts, foreign, gone } = props;
+  const { offer, view, gone } = props;
   const styles = useStyles();
   const { countryName } = useCountries();
-  const { grade, pack, stock, organic, move, age } = useFactTexts(props);
+  const { grade, pack, stock, organic, move, age } = factTexts(props);
   const cell = (top: string, bottom: string | null) => (
     <>
       <PlainText variant="small" fit="shrink">
@@ -92,8 +89,8 @@ export function OfferColumns(props: OfferFactsProps) {
     </>
   );
   return (
-    <View style={styles.columns}>
-      <View style={styles.broad}>
+    <PlainBox style={styles.columns}>
+      <PlainBox style={styles.broad}>
         <PlainText variant="label" fit="shrink">
           {offer.supplierName}
         </PlainText>
@@ -103,24 +100,24 @@ export function OfferColumns(props: OfferFactsProps) {
             {offer.incoterm}
           </PlainText>
         </PlainLine>
-      </View>
-      <View style={styles.broad}>{cell(countryName(offer.origin), dotted(grade, offer.variety))}</View>
-      <View style={styles.narrow}>
-        {cell(pack, `${formatNumber(offer.packagesPerPallet)}/${texts.unit('pallet')}`)}
-      </View>
-      <View style={styles.stock}>
+      </PlainBox>
+      <PlainBox style={styles.broad}>{cell(countryName(offer.origin), dotted(grade, offer.variety))}</PlainBox>
+      <PlainBox style={styles.narrow}>
+        {cell(pack, `${formatNumber(offer.packagesPerPallet)}/${view.texts.unit('pallet')}`)}
+      </PlainBox>
+      <PlainBox style={styles.stock}>
         <PlainText variant="small" color={gone ? 'danger' : 'default'} figures>
           {stock}
         </PlainText>
-      </View>
-      <View style={styles.price}>
-        <OfferPrice offer={offer} foreign={foreign} texts={texts} />
+      </PlainBox>
+      <PlainBox style={styles.price}>
+        <OfferPrice offer={offer} view={view} />
         <PlainLine>
           {move}
           {age}
         </PlainLine>
-      </View>
-    </View>
+      </PlainBox>
+    </PlainBox>
   );
 }
 

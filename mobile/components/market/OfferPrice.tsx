@@ -1,14 +1,13 @@
 import type { Offer } from '@fruit/domain/offers/schema';
 import { priceIn } from '@fruit/domain/units';
 import { PlainText } from '@/components/ui/PlainText';
-import type { RowTexts } from '@/hooks/market/useRowTexts';
-import { useUnit } from '@/hooks/session';
+import type { RowView } from '@/hooks/market/useRowView';
 import { percentOver } from '@/stores/market/figures';
 import { formatAmount, formatMoney, formatPercent } from '@/utils/numbers';
 
 /** The price in the chosen unit. In another currency than the company's it is amber and names that currency. */
-export function OfferPrice({ offer, foreign, texts }: { offer: Offer; foreign: boolean; texts: RowTexts }) {
-  const unit = useUnit();
+export function OfferPrice({ offer, view: { unit, texts, homeCurrency } }: { offer: Offer; view: RowView }) {
+  const foreign = offer.currency !== homeCurrency;
   const price = priceIn(unit, offer);
   return (
     <PlainText variant="price" color={foreign ? 'warning' : 'default'} figures testID="offer-price">

@@ -1,13 +1,10 @@
 import type { Offer } from '@fruit/domain/offers/schema';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { Touchable } from '@/components/ui/Touchable';
-import { useCanOrder } from '@/hooks/market/useCanOrder';
+import { Icon } from '@/components/ui/Icon';
+import { PlainBox, PlainButton } from '@/components/ui/PlainBox';
 import { useJustChanged, useLiveOffer } from '@/hooks/market/useLiveOffer';
-import { useRowTexts } from '@/hooks/market/useRowTexts';
-import { useCompany } from '@/hooks/session';
+import type { RowView } from '@/hooks/market/useRowView';
 import { makeStyles } from '@/styles/theme';
 import { openOffer, openOrderSheet } from './links';
 import { OfferColumns, OfferLines } from './OfferFacts';
@@ -15,28 +12,26 @@ import { OfferColumns, OfferLines } from './OfferFacts';
 interface OfferRowProps {
   /** The offer as it was when the list was laid out. The row shows its live state. */
   listed: Offer;
-  /** Columns, for a tablet or desktop. */
-  wide: boolean;
+  view: RowView;
   best?: boolean;
   children?: ReactNode;
 }
 
-export const OfferRow = memo(function OfferRow({ listed, wide, best, children }: OfferRowProps) {
-  const texts = useRowTexts();
+export const OfferRow = memo(function OfferRow({ listed, view, best, children }: OfferRowProps) {
+  const { texts, wide, canOrder } = view;
   const styles = useStyles();
   const live = useLiveOffer(listed.id);
   const changed = useJustChanged(listed.id);
-  const canOrder = useCanOrder();
   const offer = live ?? listed;
-  const facts = { offer, texts, gone: !live, foreign: offer.currency !== useCompany().currency };
+  const facts = { offer, view, gone: !live };
   const order = { disabled: !canOrder || !live, onPress: () => openOrderSheet(offer.id) };
   const orderLabel = texts.orderFrom(offer.supplierName);
   return (
-    <View testID="offer-row" style={[styles.row, best && styles.best, changed && styles.changed]}>
-      <Touchable onPress={() => openOffer(offer.id)} style={styles.facts}>
+    <PlainBox testID="offer-row" style={[styles.row, best && styles.best, changed && styles.changed]}>
+      <PlainButton onPress={() => openOffer(offer.id)} style={styles.facts}>
         {wide ? <OfferColumns {...facts} /> : <OfferLines {...facts} />}
         {children}
-      </Touchable>
+      </PlainButton>
       {wide ? (
         <Button
           compact
@@ -47,13 +42,17 @@ export const OfferRow = memo(function OfferRow({ listed, wide, best, children }:
           {...order}
         />
       ) : (
-        <IconButton icon="add-shopping-cart" tone="accent" label={orderLabel} {...order} />
+        <PlainButton label={orderLabel} style={styles.order} {...order}>
+          <PlainBox style={styles.disc}>
+            <Icon name="add-shopping-cart" />
+          </PlainBox>
+        </PlainButton>
       )}
-    </View>
+    </PlainBox>
   );
 });
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, space, sizes, radius }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,5 +63,13 @@ const useStyles = makeStyles(({ colors, space }) => ({
   best: { backgroundColor: colors.accentTint, boxShadow: `inset 4px 0 0 ${colors.accent}` },
   changed: { backgroundColor: colors.changed },
   facts: { flex: 1, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: 6 },
+  disc: { padding: space.sm, borderRadius: radius.round, backgroundColor: colors.tones.accent.tint },
+  order: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
   wideOrder: { minWidth: 112, margin: space.sm, marginLeft: space.md },
 }));

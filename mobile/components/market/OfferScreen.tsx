@@ -11,10 +11,12 @@ import { TermsRows } from '@/components/partners/TermsRows';
 import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useProductName } from '@/hooks/catalog/useProductName';
+import { useAfterPaint } from '@/hooks/kit/useAfterPaint';
 import { useCanOrder } from '@/hooks/market/useCanOrder';
-import { useGroupSummary } from '@/hooks/market/useGroupSummary';
+import { groupSummary } from '@/hooks/market/group-summary';
 import { useOffer } from '@/hooks/market/useOffer';
 import { useProductOffers } from '@/hooks/market/useProductOffers';
+import { useRowView } from '@/hooks/market/useRowView';
 import { useLinkWith } from '@/hooks/partners/useLinks';
 import { useIsWide } from '@/styles/theme';
 import { openCompare, openOrderSheet } from './links';
@@ -61,7 +63,7 @@ function OfferTerms({ supplierId }: { supplierId: string }) {
 function OfferLinks({ offer }: { offer: Offer }) {
   const { t } = useTranslation('market');
   const product = useProductName()(offer.productId);
-  const { counts } = useGroupSummary(useProductOffers(offer.productId));
+  const { counts } = groupSummary(useProductOffers(offer.productId), useRowView());
   return (
     <Stack gap="sm">
       <MenuRow
@@ -85,6 +87,7 @@ export function OfferScreen({ id }: { id: string }) {
   const query = useOffer(id);
   const { available } = query;
   const wide = useIsWide();
+  const painted = useAfterPaint();
   const Columns = wide ? Row : Stack;
   if (query.isOwn) return <Redirect href={`/offers/edit/${id}`} />;
   if (query.withdrawn) {
@@ -114,10 +117,14 @@ export function OfferScreen({ id }: { id: string }) {
               <OfferGoods offer={offer} />
             </Stack>
             <Stack gap="lg" grow={wide}>
-              <PriceCheck offer={offer} />
-              <OfferTerms supplierId={offer.supplierCompanyId} />
-              <AttachedCertificates supplierId={offer.supplierCompanyId} certificateIds={offer.certificateIds} />
-              <OfferLinks offer={offer} />
+              {painted && (
+                <>
+                  <PriceCheck offer={offer} />
+                  <OfferTerms supplierId={offer.supplierCompanyId} />
+                  <AttachedCertificates supplierId={offer.supplierCompanyId} certificateIds={offer.certificateIds} />
+                  <OfferLinks offer={offer} />
+                </>
+              )}
             </Stack>
           </Columns>
         )}

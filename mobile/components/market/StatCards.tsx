@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,6 +11,8 @@ import { makeStyles, useIsWide } from '@/styles/theme';
 import { formatMoney, formatNumber } from '@/utils/numbers';
 import { openCompare } from './links';
 
+/** Below this width a price needs the room of its chevron, and smaller figures. */
+const SMALL_PHONE = 360;
 const UNKNOWN = '–';
 const count = (value: number | undefined) => (value === undefined ? UNKNOWN : formatNumber(value));
 
@@ -25,12 +27,14 @@ interface StatCardProps {
 
 function StatCard({ name, label, value, share, onPress }: StatCardProps) {
   const styles = useStyles();
+  const small = useWindowDimensions().width < SMALL_PHONE;
   const frame = { testID: `stat-${name}`, style: [styles.card, { flex: share }] };
   const content = (
     <>
       <View style={styles.figure}>
         <AppText
-          variant="heading"
+          variant={small ? 'strong' : 'heading'}
+          weight="bold"
           color="accent"
           figures
           numberOfLines={1}
@@ -40,7 +44,7 @@ function StatCard({ name, label, value, share, onPress }: StatCardProps) {
         >
           {value}
         </AppText>
-        {onPress && <Icon name="chevron-right" size={16} />}
+        {onPress && !small && <Icon name="chevron-right" size={16} />}
       </View>
       <AppText variant="caption" color="secondary" numberOfLines={2} maxFontSizeMultiplier={1.2}>
         {label}
@@ -68,23 +72,23 @@ export function StatCards() {
   const lowest = topProduct === null ? 0 : topProduct?.lowestPricePerKg;
   return (
     <View style={styles.cards}>
-      <StatCard name="offers" label={t('stats.liveOffers')} value={count(liveOffers)} share={23} />
+      <StatCard name="offers" label={t('stats.liveOffers')} value={count(liveOffers)} share={22} />
       <StatCard
         name="suppliers"
-        share={27}
+        share={30}
         label={t(wide ? 'stats.suppliersWide' : 'stats.suppliers')}
         value={count(suppliersToday)}
       />
       <StatCard
         name="lowest"
-        share={29}
+        share={28}
         label={topProduct ? t('stats.lowestOf', { product: productName(topProduct.productId) }) : t('stats.lowest')}
         value={lowest ? formatMoney(lowest, currency) : count(lowest ?? undefined)}
         onPress={topProduct ? () => openCompare(topProduct.productId) : undefined}
       />
       <StatCard
         name="tenders"
-        share={21}
+        share={20}
         label={t(wide ? 'stats.tendersWide' : 'stats.tenders')}
         value={count(openTenders)}
         onPress={() => router.push('/tenders')}

@@ -1,9 +1,11 @@
 import { otherSide, type Side } from '@fruit/domain/accounts/roles';
+import type { BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import { Redirect, Tabs, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { useUnreadCount } from '@/hooks/activity/useUnread';
 import { useCanAct } from '@/hooks/session';
 import { setSide } from '@/stores/session';
@@ -39,6 +41,19 @@ const SUBJECTS = {
 
 const BAR_HEIGHT = 56;
 
+/** The bar's own buttons do not show that they are pressed. */
+const tabButton = ({ role, style, onPress, children, ...aria }: BottomTabBarButtonProps) => (
+  <Touchable
+    role={role}
+    aria-label={aria['aria-label']}
+    aria-selected={aria['aria-selected']}
+    onPress={onPress}
+    style={style}
+  >
+    {children}
+  </Touchable>
+);
+
 export function SideTabs({ side }: { side: Side }) {
   const { t } = useTranslation();
   const { colors, fonts } = useTheme();
@@ -59,6 +74,7 @@ export function SideTabs({ side }: { side: Side }) {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={{
         ...headerOptions,
+        tabBarButton: tabButton,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textSecondary,

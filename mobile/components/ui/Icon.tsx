@@ -1,9 +1,10 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
 import { memo } from 'react';
 import { useTheme } from '@/styles/theme';
 import { resolveTextColor, type TextColor } from './AppText';
+import { PlainGlyph } from './PlainText';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -11,9 +12,12 @@ interface IconProps {
   color?: TextColor;
 }
 
-/** Decoration only: the control or text beside it carries the label. */
+/**
+ * Decoration only: the control or text beside it carries the label. The font loads at start-up, which spares each icon
+ * the check and the second drawing that the library's own component does.
+ */
 export const Icon = memo(function Icon({ name, size = 20, color = 'accent' }: IconProps) {
   const { colors } = useTheme();
   const tint = color === 'accent' ? colors.accent : resolveTextColor(colors, color);
-  return <MaterialIcons name={name} size={size} color={tint} allowFontScaling={false} aria-hidden />;
+  return <PlainGlyph glyph={String.fromCodePoint(glyphs[name])} size={size} color={tint} />;
 });

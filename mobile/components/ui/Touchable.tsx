@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '@/styles/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -6,6 +6,9 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** How a press shows: a grey ground for rows, fading for controls that have a colour of their own. */
   feedback?: 'shade' | 'fade';
 }
+
+// react-native-web would hold the pressed look back by 50 ms, which phones do not.
+const AT_ONCE = Platform.OS === 'web' && { delayPressIn: 0 };
 
 /** The base of all that can be tapped: a button by default, which shows when it is pressed or disabled. */
 export function Touchable({ style, feedback = 'shade', disabled, ...rest }: TouchableProps) {
@@ -15,6 +18,7 @@ export function Touchable({ style, feedback = 'shade', disabled, ...rest }: Touc
     <Pressable
       role="button"
       disabled={disabled}
+      {...AT_ONCE}
       {...rest}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && { opacity: 0.45 }]}
     />

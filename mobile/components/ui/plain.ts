@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { FontWeight, TextVariant } from '@/styles/tokens';
 import type { TextColor } from './AppText';
 
@@ -13,10 +14,32 @@ export interface PlainTextProps {
   children?: ReactNode;
 }
 
+export interface PlainGlyphProps {
+  /** A character of the icon font. */
+  glyph: string;
+  size: number;
+  color: string;
+}
+
+export interface PlainBoxProps {
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children?: ReactNode;
+}
+
+export interface PlainButtonProps extends Omit<PlainBoxProps, 'testID'> {
+  /** Read out in place of its content. */
+  label?: string;
+  hint?: string;
+  expanded?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
 export const PLAIN_LINE = { flexDirection: 'row', alignItems: 'center', gap: 6 } as const;
 
 export const PLAIN_FITS = {
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   grow: { flexGrow: 1, flexShrink: 0 },
   shrink: { flexShrink: 1 },
 } as const;

@@ -1,10 +1,9 @@
 import { useMember } from '@/hooks/session';
-import { toggleFavourite, useFavouritesStore } from '@/stores/market/favourites';
+import { useFavouritesStore } from '@/stores/market/favourites';
 
 const NONE: readonly string[] = [];
 
-export function useFavourites() {
+export function useFavourites(): readonly string[] {
   const { uid } = useMember();
-  const favourites = useFavouritesStore(({ byMember }) => byMember[uid] ?? NONE);
-  return { favourites, toggle: (productId: string) => toggleFavourite(uid, productId) };
+  return useFavouritesStore(({ byMember }) => byMember[uid] ?? NONE);
 }

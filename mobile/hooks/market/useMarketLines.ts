@@ -11,7 +11,7 @@ export function useMarketLines() {
   const sieve = useSieve();
   const { byProduct, handWatchers } = useSteadyMarket(sieve);
   const productName = useProductName();
-  const { favourites } = useFavourites();
+  const favourites = useFavourites();
   const [unfolded, setUnfolded] = useState<ReadonlySet<string>>(new Set());
 
   const productIds = useMemo(
@@ -35,5 +35,14 @@ export function useMarketLines() {
     });
   }, []);
 
-  return { lines, headers, sieve, handWatchers, toggleFold, marketIsEmpty: byProduct.size === 0 };
+  return {
+    lines,
+    headers,
+    sieve,
+    productName,
+    favourites,
+    handWatchers,
+    toggleFold,
+    marketIsEmpty: byProduct.size === 0,
+  };
 }

@@ -8,9 +8,6 @@ import { getMarketStats } from '@/services/market';
 import { useMarketStore } from '@/stores/market/live';
 import { MARKET_STATS_KEY } from './useMarketStatus';
 
-/** A tender closes at its deadline without any event. */
-const TENDER_POLL_MS = 300_000;
-
 /** The cards follow the market on the device. The server counts the tenders, and all else until that market is whole. */
 export function useMarketStats(): Partial<MarketStats> {
   const { currency } = useCompany();
@@ -21,7 +18,6 @@ export function useMarketStats(): Partial<MarketStats> {
     name: 'market-stats',
     queryKey: MARKET_STATS_KEY,
     queryFn: getMarketStats,
-    refetchInterval: TENDER_POLL_MS,
   });
   useInvalidateOn('tender:updated', MARKET_STATS_KEY);
   const own = useMemo(

@@ -10,6 +10,8 @@ function textsInCurrentLanguage() {
     organic: t('fields.organic'),
     gone: t('row.gone'),
     compare: t('group.compare'),
+    less: t('group.less'),
+    more: remembering((number: number) => t('group.more', { number })),
     unit: remembering((unit: PriceUnit) => t(`common:units.${unit}`)),
     orderFrom: remembering((supplier: string) => t('orderFrom', { supplier })),
     qualityClass: remembering((name: string) => t('row.qualityClass', { name })),
@@ -17,13 +19,12 @@ function textsInCurrentLanguage() {
     offers: remembering((count: number) => t('offers', { count })),
     suppliers: remembering((count: number) => t('suppliers', { count })),
     compareProduct: remembering((product: string) => t('group.compareProduct', { product })),
+    unpin: remembering((product: string) => t('group.unpin', { product })),
     pin: remembering((product: string) => t('group.pin', { product })),
   };
 }
 
-export type RowTexts = ReturnType<typeof textsInCurrentLanguage>;
-
 const textsIn = remembering((_language: string) => textsInCurrentLanguage());
 
 /** The texts of the list's rows, translated once: at each key of a search, a screenful of rows is drawn again. */
-export const useRowTexts = (): RowTexts => textsIn(useTranslation().i18n.language);
+export const useRowTexts = () => textsIn(useTranslation().i18n.language);

@@ -3,7 +3,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { showLanguage } from '@/locales/i18n';
+// These two wipe the device when a session ends, which may be before anything has used them.
 import '@/services/files/kept';
+import '@/services/offline-copy';
 import { watchNetwork } from '@/services/network';
 import { useSession } from '@/stores/session';
 import { fontAssets } from '@/styles/fonts';

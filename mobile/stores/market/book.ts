@@ -1,3 +1,4 @@
+import { toTimestamp } from '@fruit/domain/dates';
 import { cheapestFirst } from '@fruit/domain/offers/ordering';
 import type { MarketChange, Offer } from '@fruit/domain/offers/schema';
 
@@ -10,9 +11,9 @@ const isLive = (change: MarketChange): change is Offer => change.status === 'liv
 export class OfferBook {
   /** Rises whenever an offer joins or leaves a product, as opposed to changing in place. */
   lineup = 0;
-  /** No offer expires before this moment. */
-  nextExpiry = Infinity;
 
+  /** Timestamps are all in UTC, so they are compared as text, which spares parsing thousands of them. */
+  private earliestValidUntil: string | null = null;
   private readonly offers = new Map<string, Offer>();
   /** The last version of each offer that has left, so that a late event cannot bring it back. */
   private readonly tombstones = new Map<string, number>();
@@ -24,6 +25,11 @@ export class OfferBook {
 
   get size(): number {
     return this.offers.size;
+  }
+
+  /** No offer expires before this moment. */
+  get nextExpiry(): number {
+    return this.earliestValidUntil === null ? Infinity : Date.parse(this.earliestValidUntil);
   }
 
   find(id: string): Offer | undefined {
@@ -58,11 +64,11 @@ export class OfferBook {
 
   dropExpired(now: number): void {
     if (now < this.nextExpiry) return;
-    this.nextExpiry = Infinity;
+    this.earliestValidUntil = null;
+    const moment = toTimestamp(now);
     for (const offer of this.offers.values()) {
-      const expiry = Date.parse(offer.validUntil);
-      if (expiry <= now) this.bury(offer);
-      else this.nextExpiry = Math.min(this.nextExpiry, expiry);
+      if (offer.validUntil <= moment) this.bury(offer);
+      else this.noteExpiry(offer);
     }
   }
 
@@ -85,7 +91,11 @@ export class OfferBook {
     this.tombstones.delete(offer.id);
     this.members.set(offer.productId, (this.members.get(offer.productId) ?? new Set<Offer>()).add(offer));
     this.unsorted.add(offer.productId);
-    this.nextExpiry = Math.min(this.nextExpiry, Date.parse(offer.validUntil));
+    this.noteExpiry(offer);
+  }
+
+  private noteExpiry({ validUntil }: Offer): void {
+    if (this.earliestValidUntil === null || validUntil < this.earliestValidUntil) this.earliestValidUntil = validUntil;
   }
 
   private bury({ id, version }: MarketChange): void {

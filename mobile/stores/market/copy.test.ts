@@ -42,3 +42,8 @@ test('long texts shorten the copy and do not swell it', () => {
   expect(offers.length).toBeLessThan(10_000);
   expect(text.length).toBeLessThan(2_100_000);
 });
+
+test('a copy with other fields is not read', () => {
+  const copy = packMarket(new Map([['apple', [anOffer()]]]), 1, 0);
+  expect(unpackMarket({ ...copy, fields: copy.fields.toReversed() })).toBeNull();
+});

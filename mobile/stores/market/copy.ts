@@ -16,6 +16,37 @@ export interface MarketCopy {
   updatedAt: number;
 }
 
+/** Spelt out, since setting thousands of offers' fields by name in a loop holds up the start. */
+const readOffer = (next: () => never): Offer => ({
+  id: next(),
+  supplierCompanyId: next(),
+  supplierName: next(),
+  productId: next(),
+  sku: next(),
+  variety: next(),
+  origin: next(),
+  caliber: next(),
+  packaging: next(),
+  netWeightKg: next(),
+  packagesPerPallet: next(),
+  qualityClass: next(),
+  organic: next(),
+  currency: next(),
+  certificateIds: next(),
+  pricePerPackage: next(),
+  previousPricePerPackage: next(),
+  pricedAt: next(),
+  availablePackages: next(),
+  status: next(),
+  validUntil: next(),
+  updatedAt: next(),
+  version: next(),
+  termsTag: next(),
+  incoterm: next(),
+});
+
+const FIELDS = Object.keys(readOffer(() => null as never)) as (keyof Offer)[];
+
 /** Every product's cheapest offer, then every product's second, and so on: a partial copy still shows each product. */
 function* byRank(byProduct: OffersByProduct): Generator<Offer> {
   let groups = [...byProduct.values()];
@@ -26,15 +57,14 @@ function* byRank(byProduct: OffersByProduct): Generator<Offer> {
 }
 
 export function packMarket(byProduct: OffersByProduct, total: number, updatedAt: number): MarketCopy {
-  const copy: MarketCopy = { fields: [], values: [], cells: [], total, updatedAt };
+  const copy: MarketCopy = { fields: FIELDS, values: [], cells: [], total, updatedAt };
   const positions = new Map<unknown, number>();
   let characters = 0;
   let offers = 0;
 
   for (const offer of byRank(byProduct)) {
     if (offers++ === COPY_LIMIT || characters > CHARACTER_LIMIT) break;
-    if (offers === 1) copy.fields = Object.keys(offer) as (keyof Offer)[];
-    for (const field of copy.fields) {
+    for (const field of FIELDS) {
       const value = offer[field];
       const key = Array.isArray(value) ? `\0${value.join()}` : value;
       let position = positions.get(key);
@@ -50,16 +80,12 @@ export function packMarket(byProduct: OffersByProduct, total: number, updatedAt:
   return copy;
 }
 
-export function unpackMarket({ fields, values, cells }: MarketCopy): Offer[] {
+/** Null for a copy from a version of the app whose offers had other fields. */
+export function unpackMarket({ fields, values, cells }: MarketCopy): Offer[] | null {
+  if (fields.join() !== FIELDS.join()) return null;
   const offers: Offer[] = [];
-  // Copies of one parsed object share a shape. Built up key by key, each would be a slow dictionary for as long as it lives.
-  const blank: Record<keyof Offer, unknown> = JSON.parse(
-    JSON.stringify(Object.fromEntries(fields.map((field) => [field, null]))),
-  );
-  for (let cell = 0; cell < cells.length;) {
-    const offer = { ...blank };
-    for (const field of fields) offer[field] = values[cells[cell++] as number];
-    offers.push(offer as Offer);
-  }
+  let cell = 0;
+  const next = () => values[cells[cell++] as number] as never;
+  while (cell < cells.length) offers.push(readOffer(next));
   return offers;
 }

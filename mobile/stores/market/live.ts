@@ -76,9 +76,9 @@ function publish({ book, complete, error, updatedAt }: MarketSync, changedIds: r
 async function restoreThenFetch(sync: MarketSync): Promise<void> {
   const saved = await offlineCopy<MarketCopy>('market').load();
   if (active?.sync !== sync) return;
-  if (saved) {
+  const offers = saved && unpackMarket(saved.value);
+  if (offers) {
     const { total, updatedAt } = saved.value;
-    const offers = unpackMarket(saved.value);
     useMarketStore.setState({
       partial: offers.length < total && !sync.complete ? { held: offers.length, total } : null,
     });

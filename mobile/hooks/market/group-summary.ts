@@ -1,13 +1,10 @@
 import type { Offer } from '@fruit/domain/offers/schema';
-import { useUnit } from '@/hooks/session';
 import { countSuppliers, priceRange } from '@/stores/market/figures';
 import { formatAmount, formatMoney } from '@/utils/numbers';
-import { useRowTexts } from './useRowTexts';
+import type { RowView } from './useRowView';
 
 /** One product's offers in words: "12 offers · 5 suppliers" and "€1.05–1.40/kg". */
-export function useGroupSummary(offers: readonly Offer[]) {
-  const texts = useRowTexts();
-  const unit = useUnit();
+export function groupSummary(offers: readonly Offer[], { texts, unit }: RowView) {
   const counts = `${texts.offers(offers.length)} · ${texts.suppliers(countSuppliers(offers))}`;
   const prices = priceRange(offers, unit);
   if (!prices) return { counts, range: '' };
