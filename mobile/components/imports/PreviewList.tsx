@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ListCell } from '@/components/data/ListCell';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Stack } from '@/components/ui/Stack';
@@ -21,6 +22,7 @@ export function PreviewList({ preview, importing }: { preview: ImportPreview; im
   const current = groups.find(({ name }) => name === chosen) ?? groups[0];
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={current?.lines ?? []}
       keyExtractor={({ key }) => key}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,6 @@
 import type { FieldIssues, Issue } from '@fruit/domain/errors/codes';
 import type { OfferChanges } from '@fruit/domain/offers/input';
+import { mapPaced } from '../platform/batches';
 import type { Actor } from '../platform/callers';
 import type { OfferPriceRow, OfferRow } from '../platform/database/tables/offers';
 import { fromJsonText } from '../platform/json-text';
@@ -90,22 +91,37 @@ async function store(tx: Tx, companyId: string, revisions: Revision[]): Promise<
   return rows;
 }
 
+type FieldNamer = (index: number, field: string) => string;
+
+/** What the edits make of the `existing` offers. It needs no transaction, so long work can be done before one. */
+export const reviseOffers = (supplier: Supplier, existing: Map<string, OfferRow>, edits: OfferEdit[], now: number) =>
+  mapPaced(edits, (edit) => {
+    const before = edit.isNew ? blankOffer(edit.id, supplier, now) : found(existing.get(edit.id));
+    return { edit, before, ...reviseOffer(before, edit, now) };
+  });
+
 /** Every creation and edit of offers: all of them, or none. `fieldName` says how to name an edit's field in an error. */
 export async function saveOffers(
   tx: Tx,
   supplier: Supplier,
   edits: OfferEdit[],
-  fieldName: (index: number, field: string) => string = (_, field) => field,
+  fieldName?: FieldNamer,
 ): Promise<OfferRow[]> {
   const existing = await lockOwnOffers(
     tx.db,
     supplier.companyId,
     edits.flatMap((edit) => (edit.isNew ? [] : edit.id)),
   );
-  const revisions = edits.map((edit) => {
-    const before = edit.isNew ? blankOffer(edit.id, supplier, tx.now) : found(existing.get(edit.id));
-    return { edit, before, ...reviseOffer(before, edit, tx.now) };
-  });
+  return saveRevisions(tx, supplier, await reviseOffers(supplier, existing, edits, tx.now), fieldName);
+}
+
+/** The offers must be locked, and still as they were when revised. */
+export async function saveRevisions(
+  tx: Tx,
+  supplier: Supplier,
+  revisions: Awaited<ReturnType<typeof reviseOffers>>,
+  fieldName: FieldNamer = (_, field) => field,
+): Promise<OfferRow[]> {
   const checkReferences = await referenceCheck(tx, supplier.companyId, revisions);
 
   const invalid: FieldIssues = {};

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 // Both engines limit a statement's parameters: SQLite to 32,766.
 const ROWS_PER_STATEMENT = 500;
 
@@ -14,4 +16,17 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
     else groups.set(key, [item]);
   }
   return groups;
+}
+
+/** For long work on the processor: between two batches, the requests that have arrived meanwhile are served. */
+export async function mapPaced<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const batch of batchesOf(items)) {
+    results.push(...batch.map((item) => convert(item)));
+    if (items.length > batch.length) await setImmediate();
+  }
+  return results;
 }

@@ -4,6 +4,7 @@ import type { ImportError } from '@fruit/domain/imports/schema';
 import type { Language } from '@fruit/domain/languages';
 import { offerFields, type OfferFields } from '@fruit/domain/offers/input';
 import { checkInput } from '@fruit/domain/validation';
+import { mapPaced } from '../../platform/batches';
 import { bareNumber, cellReader, MAX_CELL_LENGTH, type CellValue, type FileHabits, type ReadingContext } from './cells';
 import { splitCurrency } from './currency-marks';
 import { provenDateOrder } from './date-cells';
@@ -77,7 +78,7 @@ function habitsOf({ header, rows }: PriceTable): FileHabits {
   };
 }
 
-export function listRows(table: PriceTable, context: ReadingContext): ListedRow[] {
+export function listRows(table: PriceTable, context: ReadingContext): Promise<ListedRow[]> {
   const headings = knownHeadings(table.header);
   const readCell = cellReader(context, habitsOf(table));
   const repeatsHeader = ({ cells }: SheetRow) => headings.every(({ index, text }) => cells[index] === text);
@@ -114,5 +115,8 @@ export function listRows(table: PriceTable, context: ReadingContext): ListedRow[
     };
   }
 
-  return table.rows.filter((row) => !repeatsHeader(row)).map(listRow);
+  return mapPaced(
+    table.rows.filter((row) => !repeatsHeader(row)),
+    listRow,
+  );
 }

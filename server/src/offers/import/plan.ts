@@ -6,6 +6,7 @@ import type { Language } from '@fruit/domain/languages';
 import type { OfferChanges, OfferFields, OfferInput } from '@fruit/domain/offers/input';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { fold } from '@fruit/domain/text';
+import { mapPaced } from '../../platform/batches';
 import { markFits } from './currency-marks';
 import type { ListedRow } from './listed-rows';
 import { fieldOf, rowError } from './row-errors';
@@ -108,7 +109,7 @@ function planCreation({ row, fields }: ListedRow, companyCurrency: string) {
 }
 
 /** Decides what each row does, and writes nothing: the preview and the import itself are the same plan. */
-export function planImport(rows: ListedRow[], context: PlanContext): ImportPlan {
+export async function planImport(rows: ListedRow[], context: PlanContext): Promise<ImportPlan> {
   const plan: ImportPlan = { creations: [], edits: [], changes: [], errors: [], ignoredRows: [] };
   const findOffer = offerFinder(
     context.offers,
@@ -128,8 +129,8 @@ export function planImport(rows: ListedRow[], context: PlanContext): ImportPlan 
     groups.set(subject, group);
   }
 
-  for (const [subject, [first, ...repeats]] of groups) {
-    if (!first) continue;
+  await mapPaced([...groups], ([subject, [first, ...repeats]]) => {
+    if (!first) return;
     const offer = typeof subject === 'object' ? subject : undefined;
     const rival = repeats.find((other) => other.errors.length > 0 || !isDeepStrictEqual(other.fields, first.fields));
     if (rival) {
@@ -137,7 +138,7 @@ export function planImport(rows: ListedRow[], context: PlanContext): ImportPlan 
         const params = { other: row === first.row ? rival.row : first.row };
         plan.errors.push(rowError(row, 'sku', { code: 'import_repeated_sku', params }, sku));
       }
-      continue;
+      return;
     }
     plan.ignoredRows.push(...repeats.map(({ row }) => row));
 
@@ -153,7 +154,7 @@ export function planImport(rows: ListedRow[], context: PlanContext): ImportPlan 
       plan.changes.push(change);
       plan.creations.push(creation);
     }
-  }
+  });
   plan.errors.sort((a, b) => a.row - b.row);
   plan.ignoredRows.sort((a, b) => a - b);
   return plan;

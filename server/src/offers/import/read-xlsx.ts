@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MAX_IMPORT_BYTES } from '@fruit/domain/imports/columns';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
@@ -10,7 +11,7 @@ const MAX_GRID_CELLS = 5_000_000;
 const SLICE_BYTES = 4096;
 
 /** Counts what really comes out, since the sizes that an archive declares may be false. */
-function unpackMarkup(bytes: Buffer): Map<string, string> {
+async function unpackMarkup(bytes: Buffer): Promise<Map<string, string>> {
   const parts = new Map<string, Uint8Array[]>();
   let unpacked = 0;
   const archive = new Unzip((file) => {
@@ -29,6 +30,7 @@ function unpackMarkup(bytes: Buffer): Map<string, string> {
   archive.register(UnzipInflate);
   for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
     archive.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
+    await setImmediate();
   }
   return new Map([...parts].map(([name, chunks]) => [name, Buffer.concat(chunks).toString()]));
 }
@@ -59,7 +61,7 @@ function toCell(value: unknown): Cell {
 }
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const parts = unpackMarkup(bytes);
+  const parts = await unpackMarkup(bytes);
   if (!parts.has('xl/workbook.xml')) throw wrongFileType();
   const cells = [...parts.values()].reduce((sum, markup) => sum + gridCells(markup), 0);
   if (cells > MAX_GRID_CELLS) throw tooLarge();
