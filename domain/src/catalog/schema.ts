@@ -6,18 +6,15 @@ import { PRODUCT_CATEGORIES, type ProductCategory } from './categories';
 import { ICON_SHAPES, ICON_TINTS } from './icons';
 import { productKey } from './names';
 
-export { PRODUCT_CATEGORIES, type ProductCategory };
+export type { ProductCategory };
 export const productCategorySchema = z.enum(PRODUCT_CATEGORIES);
 
 export const PRODUCT_NAME_MAX_LENGTH = 60;
 
-export const productNamesSchema = field.translated;
-export type ProductNames = z.infer<typeof productNamesSchema>;
-
 export const productSchema = z.object({
   id: z.string(),
   name: z.string().describe('The English name'),
-  names: productNamesSchema,
+  names: field.translated,
   synonyms: z.array(z.string()),
   category: productCategorySchema,
   icon: z.templateLiteral([z.enum(ICON_SHAPES), ':', z.enum(ICON_TINTS)]),

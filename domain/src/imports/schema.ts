@@ -18,7 +18,6 @@ export const priceListQuery = z.object({
   format: z.enum(SPREADSHEET_FORMATS).default('csv'),
   language: field.language.optional(),
 });
-export type PriceListQuery = z.output<typeof priceListQuery>;
 
 const column = z.enum(IMPORT_COLUMNS);
 

@@ -9,7 +9,7 @@ import { isExpired, statusOf } from './status';
 
 type StoredFields = Omit<OfferRow, 'listing' | 'goods_tag'>;
 
-export const goodsOf = (row: StoredFields) => ({
+const goodsOf = (row: StoredFields) => ({
   productId: row.product_id,
   sku: row.sku,
   variety: row.variety,
@@ -42,17 +42,18 @@ export const withListing = (row: StoredFields): OfferRow => ({
 
 const amountOf = (hundredths: number | null) => (hundredths === null ? null : fromHundredths(hundredths));
 
-export const presentOwnOffer = (row: OfferRow, now: number): OwnOffer => ({
-  ...listingOf(row),
-  pricePerPackage: amountOf(row.price),
-  previousPricePerPackage: amountOf(row.previous_price),
-  availablePackages: row.available_packages,
-  status: statusOf(row, now),
-  expired: isExpired(row, now),
-  orderedSinceStockSet: row.ordered_since_stock_set,
-  version: row.version,
-  termsTag: `${row.goods_tag}.${row.price}`,
-});
+// A literal that begins with a spread is several times slower in Node 20, which shows in an import of 10,000 rows.
+export const presentOwnOffer = (row: OfferRow, now: number): OwnOffer =>
+  Object.assign(listingOf(row), {
+    pricePerPackage: amountOf(row.price),
+    previousPricePerPackage: amountOf(row.previous_price),
+    availablePackages: row.available_packages,
+    status: statusOf(row, now),
+    expired: isExpired(row, now),
+    orderedSinceStockSet: row.ordered_since_stock_set,
+    version: row.version,
+    termsTag: `${row.goods_tag}.${row.price}`,
+  });
 
 export type ListedOffer = Pick<
   OfferRow,

@@ -3,19 +3,15 @@ import { prepare } from '../platform/database/prepared';
 import type { LinkRow } from '../platform/database/tables/partners';
 import type { Db } from '../platform/database/types';
 
-const activeLink = (db: Db, { buyerCompanyId, supplierCompanyId }: Parties) =>
+const selectAndHoldActiveLink = prepare((db, { buyerCompanyId, supplierCompanyId }: Parties) =>
   db
     .selectFrom('partner_links')
     .selectAll()
     .where('buyer_company_id', '=', buyerCompanyId)
     .where('supplier_company_id', '=', supplierCompanyId)
-    .where('status', '=', 'active');
-
-const selectActiveLink = prepare(activeLink);
-const selectAndHoldActiveLink = prepare((db, parties: Parties) => activeLink(db, parties).forShare());
-
-export const findActiveLink = async (db: Db, parties: Parties): Promise<LinkRow | undefined> =>
-  (await selectActiveLink(db, parties))[0];
+    .where('status', '=', 'active')
+    .forShare(),
+);
 
 /** The link can neither end nor change its terms until the transaction is over. */
 export const holdActiveLink = async (db: Db, parties: Parties): Promise<LinkRow | undefined> =>
