@@ -24,7 +24,6 @@ export function ThreadSubject({ thread: { goods, offer, offerId }, side }: { thr
       testID="thread-subject"
       style={styles.pinned}
       title={dotted(productName(goods.productId), goods.variety)}
-      subtitle={[packText(goods), stock].filter(Boolean).join('\n')}
       leading={<ProductIcon productId={goods.productId} />}
       onPress={offer && side === 'buyer' ? () => router.push(`/offers/${offerId}`) : undefined}
       badge={
@@ -40,7 +39,11 @@ export function ThreadSubject({ thread: { goods, offer, offerId }, side }: { thr
           </Stack>
         )
       }
-    />
+    >
+      <AppText variant="small" color="secondary">
+        {dotted(packText(goods), stock)}
+      </AppText>
+    </Card>
   );
 }
 

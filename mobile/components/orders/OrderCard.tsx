@@ -41,17 +41,15 @@ export function OrderCard({ order, side, steps }: { order: Order; side: Side; st
       onPress={() => router.push(`/orders/${order.id}`)}
       footer={steps && offered.length > 0 && <StepButtons compact order={order} offered={offered} steps={steps} />}
     >
-      <Row align="flex-end">
-        <Stack gap="xs" grow>
-          <IconRow
-            icon={late ? 'warning' : 'event'}
-            color={late ? 'danger' : undefined}
-            text={dotted(formatDate(order.deliveryDate, 'weekday'), late && t('overdue'))}
-          />
-          <IconRow icon="inventory-2" color={shortfall > 0 ? 'warning' : undefined} text={quantityText(order)} />
-          <IconRow icon="tag" numberOfLines={1} text={dotted(order.number, order.reference)} />
-        </Stack>
-        <Stack gap="none" align="flex-end">
+      <Stack gap="xs">
+        <Row>
+          <Stack grow>
+            <IconRow
+              icon={late ? 'warning' : 'event'}
+              color={late ? 'danger' : undefined}
+              text={dotted(formatDate(order.deliveryDate, 'weekday'), late && t('overdue'))}
+            />
+          </Stack>
           <AppText
             variant="heading"
             figures
@@ -60,11 +58,17 @@ export function OrderCard({ order, side, steps }: { order: Order; side: Side; st
           >
             {formatMoney(amount, order.currency)}
           </AppText>
+        </Row>
+        <Row>
+          <Stack grow>
+            <IconRow icon="inventory-2" color={shortfall > 0 ? 'warning' : undefined} text={quantityText(order)} />
+          </Stack>
           <AppText variant="caption" color="secondary" figures>
             {formatUnitPrice(prices[unit] ?? order.pricePerPackage, order.currency, unit)}
           </AppText>
-        </Stack>
-      </Row>
+        </Row>
+        <IconRow icon="tag" numberOfLines={1} text={dotted(order.number, order.reference)} />
+      </Stack>
       {order.note && order.status === 'placed' ? <IconRow icon="notes" numberOfLines={2} text={order.note} /> : null}
     </Card>
   );

@@ -10,7 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
 import { Notice } from '@/components/ui/Notice';
-import { Stack } from '@/components/ui/Stack';
+import { Row, Stack } from '@/components/ui/Stack';
 import { useProductName } from '@/hooks/catalog/useProductName';
 import { useCountries } from '@/hooks/useCountries';
 import { percentOver } from '@/stores/market/figures';
@@ -58,7 +58,7 @@ export function OfferSummary({ offer, delivery, previous }: OfferSummaryProps) {
   const product = useProductName()(offer.productId);
   const { pricePerPackage, netWeightKg, currency, caliber, qualityClass } = offer;
   const price = (
-    <Stack gap="none" align="flex-end">
+    <Row justify="space-between" wrap>
       <AppText variant="heading" figures testID="sheet-price">
         {formatMoney(pricePerPackage, currency)}
         <AppText variant="caption" color="secondary">
@@ -68,7 +68,7 @@ export function OfferSummary({ offer, delivery, previous }: OfferSummaryProps) {
       <AppText variant="small" color="secondary" figures>
         {formatUnitPrice(pricePerKg(pricePerPackage, netWeightKg), currency, 'kg')}
       </AppText>
-    </Stack>
+    </Row>
   );
   return (
     <Stack gap="sm">
@@ -76,9 +76,9 @@ export function OfferSummary({ offer, delivery, previous }: OfferSummaryProps) {
         title={dotted(product, offer.variety)}
         subtitle={offer.supplierName}
         leading={<ProductIcon productId={offer.productId} size={36} />}
-        badge={price}
       >
         <Stack gap="xs">
+          {price}
           <IconRow
             icon="place"
             text={dotted(
