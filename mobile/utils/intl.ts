@@ -12,7 +12,7 @@ function remembered<Value>(cache: Map<string, Value>, key: string, create: () =>
 }
 
 /** The app's language, in the device's regional variant of it where there is one (es-MX writes 1,200.50). */
-export function currentLocale(): string {
+function currentLocale(): string {
   const language = currentLanguage();
   return remembered(
     tags,

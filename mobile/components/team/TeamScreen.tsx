@@ -28,9 +28,6 @@ export function TeamScreen() {
       title={t('title')}
       footer={isAdmin && <Button icon="person-add" label={t('invite')} onPress={() => setInviting(true)} />}
     >
-      {received.map((invite) => (
-        <ReceivedInviteCard key={invite.id} invite={invite} />
-      ))}
       <QueryState query={team}>
         {({ members, invites }) => (
           <>
@@ -49,6 +46,13 @@ export function TeamScreen() {
           </>
         )}
       </QueryState>
+      {received.length > 0 && (
+        <Section title={t('received')} gap="md">
+          {received.map((invite) => (
+            <ReceivedInviteCard key={invite.id} invite={invite} />
+          ))}
+        </Section>
+      )}
       {inviting && <InviteDialog onClose={() => setInviting(false)} />}
     </Screen>
   );

@@ -31,7 +31,7 @@ export function Card(props: CardProps) {
         <Row align="flex-start">
           {leading}
           <Stack gap="none" grow>
-            <AppText variant="strong" weight="bold" numberOfLines={2}>
+            <AppText variant="strong" weight="bold">
               {title}
             </AppText>
             {subtitle ? (

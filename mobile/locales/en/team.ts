@@ -2,6 +2,7 @@ export default {
   title: 'Team',
   you: '{{name}} (you)',
   invites: 'Invited',
+  received: 'Invitations from other companies',
   invitedElsewhere: 'Invites you to its team. To join it, first leave or close your present company.',
   invitedOn: 'Invited on {{date}}',
   invite: 'Invite a colleague',

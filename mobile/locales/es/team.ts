@@ -4,6 +4,7 @@ export default {
   title: 'Equipo',
   you: '{{name}} (usted)',
   invites: 'Invitados',
+  received: 'Invitaciones de otras empresas',
   invitedElsewhere: 'Le invita a su equipo. Para unirse, primero salga de su empresa actual o ciérrela.',
   invitedOn: 'Invitación del {{date}}',
   invite: 'Invitar a un compañero',

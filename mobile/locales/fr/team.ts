@@ -4,6 +4,7 @@ export default {
   title: 'Équipe',
   you: '{{name}} (vous)',
   invites: 'Invités',
+  received: 'Invitations d’autres entreprises',
   invitedElsewhere:
     'Vous invite dans son équipe. Pour la rejoindre, quittez ou fermez d’abord votre entreprise actuelle.',
   invitedOn: 'Invitation du {{date}}',
