@@ -13,7 +13,7 @@ export const importErrors = {
     'This row has more cells than the header. Put quotation marks around values that contain the separator.',
   import_repeated_sku: 'Row {{other}} has the same SKU with other values. Keep one.',
   import_rounded_sku: 'The spreadsheet has rounded this SKU. Format the column as text and enter it again.',
-  import_unknown_sku: 'None of your offers has this SKU. To create one, add these columns: {{columns}}.',
+  import_unknown_sku: 'None of your offers has this SKU. To create one, fill in these columns: {{columns}}.',
   import_unknown_product: 'This product is not in the catalogue. Correct it, or add the product from the offer form.',
   import_similar_product: 'This product is not in the catalogue. Did you mean “{{name}}”?',
   import_unknown_origin: 'This is not a country. Write its name or its code, such as Spain or ES.',

@@ -16,7 +16,7 @@ export default {
   import_rounded_sku:
     'La hoja de cálculo ha redondeado esta referencia. Ponga la columna en formato de texto y vuelva a escribirla.',
   import_unknown_sku:
-    'Ninguna de sus ofertas tiene esta referencia. Para crear una, añada estas columnas: {{columns}}.',
+    'Ninguna de sus ofertas tiene esta referencia. Para crear una, rellene estas columnas: {{columns}}.',
   import_unknown_product: 'Este producto no está en el catálogo. Corríjalo o añádalo desde el formulario de oferta.',
   import_similar_product: 'Este producto no está en el catálogo. ¿Quería decir «{{name}}»?',
   import_unknown_origin: 'Esto no es un país. Escriba su nombre o su código, como España o ES.',

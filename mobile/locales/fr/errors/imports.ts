@@ -17,7 +17,7 @@ export default {
   import_repeated_sku: 'La ligne {{other}} a la même référence avec d’autres valeurs. N’en gardez qu’une.',
   import_rounded_sku: 'Le tableur a arrondi cette référence. Passez la colonne au format texte et ressaisissez-la.',
   import_unknown_sku:
-    'Aucune de vos offres n’a cette référence. Pour en créer une, ajoutez ces colonnes : {{columns}}.',
+    'Aucune de vos offres n’a cette référence. Pour en créer une, remplissez ces colonnes : {{columns}}.',
   import_unknown_product: 'Ce produit n’est pas au catalogue. Corrigez-le, ou ajoutez-le depuis le formulaire d’offre.',
   import_similar_product: 'Ce produit n’est pas au catalogue. Vouliez-vous dire « {{name}} » ?',
   import_unknown_origin: 'Ce n’est pas un pays. Écrivez son nom ou son code, par exemple Espagne ou ES.',

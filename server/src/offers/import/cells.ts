@@ -112,7 +112,7 @@ const readClass: CellReader = (cell) => {
 };
 
 const readYesOrNo: CellReader = (cell) => {
-  const word = fold(cellText(cell));
+  const word = nameWords(cellText(cell)).join(' ');
   return YES.includes(word) || (NO.includes(word) ? false : { code: 'import_yes_or_no' });
 };
 

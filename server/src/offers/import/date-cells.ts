@@ -9,6 +9,10 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 const YEAR_FIRST = /^(\d{4})[-/.]?(\d{1,2})[-/.]?(\d{1,2})(?:[ T]00:00(?::00)?)?$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})(?: 0?0:00(?::00)?)?$/;
 
+/** A date that has lost its format is a count of days: these are the years 2009 to 2064. */
+const SERIAL = /^[45]\d{4}$/;
+const SERIAL_EPOCH = '1899-12-30';
+
 const MONTH_NAMES = Array.from({ length: 12 }, (_, month) =>
   LANGUAGES.flatMap((language) =>
     nameWords(new Date(Date.UTC(2000, month, 15)).toLocaleDateString(language, { month: 'long' })),
@@ -31,6 +35,7 @@ function withMonthName(text: string): string[] | undefined {
 }
 
 export function readDay(text: string, knownOrder?: DateOrder): string | Issue {
+  if (SERIAL.test(text)) return addDays(SERIAL_EPOCH, Number(text));
   let parts = YEAR_FIRST.exec(text)?.slice(1) ?? withMonthName(text);
   const [, first = '', second = '', lastYear] = YEAR_LAST.exec(text) ?? [];
   if (lastYear) {

@@ -20,7 +20,7 @@ export interface ListedRow {
   fields: OfferFields;
   currencyMark?: string;
   errors: ImportError[];
-  /** Looks like a section's title, a footnote or a total, which it is unless its SKU is known. */
+  /** Looks like a section's title, a row of units, a footnote or a total, which it is unless its SKU is known. */
   isRemark: boolean;
 }
 
@@ -103,6 +103,7 @@ export function listRows(table: PriceTable, context: ReadingContext): Promise<Li
     }
     const filled = cells.filter(isFilled);
     const isLoneText = filled.length === 1 && values.pricePerPackage === undefined;
+    const isUnits = values.sku === undefined && values.productId === undefined && !/\d/.test(filled.join());
     // Shifted cells would be read under the wrong headings, so their other errors mean nothing.
     const isShifted = cells.slice(table.header.width).some(isFilled);
     return {
@@ -111,7 +112,7 @@ export function listRows(table: PriceTable, context: ReadingContext): Promise<Li
       fields: data ?? {},
       currencyMark,
       errors: isShifted ? [rowError(number, null, { code: 'import_extra_cells' })] : errors,
-      isRemark: isLoneText || (TOTAL.test(cellText(filled[0] ?? '')) && values.productId === undefined),
+      isRemark: isLoneText || isUnits || (TOTAL.test(cellText(filled[0] ?? '')) && values.productId === undefined),
     };
   }
 

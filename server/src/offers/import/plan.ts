@@ -46,12 +46,14 @@ function missingForCreation(
   { columns, language }: PlanContext,
 ): ImportError[] {
   const absent = COLUMNS_TO_CREATE.filter((column) => !columns.has(column));
-  if (absent.length > 0) {
-    const params = { columns: absent.map((column) => COLUMN_LABELS[column][language]).join(', ') };
+  const blank = COLUMNS_TO_CREATE.filter((column) => fields[fieldOf(column)] === undefined);
+  // A row without a product was meant as an update, so the likely cause is a mistyped SKU.
+  const lacking = absent.length === 0 && errors.length === 0 && blank.includes('product') ? blank : absent;
+  if (lacking.length > 0) {
+    const params = { columns: lacking.map((column) => COLUMN_LABELS[column][language]).join(', ') };
     return [rowError(row, 'sku', { code: 'import_unknown_sku', params }, sku)];
   }
   if (errors.length > 0) return [];
-  const blank = COLUMNS_TO_CREATE.filter((column) => fields[fieldOf(column)] === undefined);
   return blank.map((column) => rowError(row, column, { code: 'required' }));
 }
 

@@ -34,6 +34,7 @@ describe('a file as people save it reads like the clean one', () => {
     ['Windows-1252', () => Buffer.from(SEMICOLONS.replace('œ', '\x9c').replace('’', '\x92'), 'latin1')],
     ['UTF-16 with tabs', () => Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
     ['a row of totals', () => `${CLEAN}Total,,,,,,14.5,180,20.65,1250`],
+    ['a row of units', () => csv(HEADER, ',,,,,,kg,-,€,-', PEARS, MUSHROOMS)],
     ['scientific notation', () => CLEAN.replace('1200', '1.20E+03')],
     ['a sep= line', () => `sep=;\n${SEMICOLONS}`],
     ['decomposed accents', () => CLEAN.normalize('NFD')],
@@ -197,4 +198,15 @@ it('imports 10,000 rows, and takes their export back', { timeout: 120_000 }, asy
   expect(await importList(large, csv(HEADER, ...rows))).toMatchObject({ created: 10_000, written: true });
   const file = await large.ok.get('/offer-imports/export', { format: 'xlsx' });
   expect(await importList(large, file, { dryRun: true })).toMatchObject({ unchanged: 10_000, errors: [] });
+});
+
+it('reads a date that has lost its format, and a word that ends in a full stop', async () => {
+  expect(valuesOf(await preview(csv('SKU,Valid until,Organic', 'A,58000,Yes.')))).toEqual([
+    { sku: 'A', organic: true, validUntil: '2058-10-17T23:59:00.000Z' },
+  ]);
+});
+
+it('blames the SKU of a row that names no product and matches no offer', async () => {
+  const { errors } = await preview(csv(HEADER, 'AA,,,,,,,,12.5,'));
+  expect(errors).toMatchObject([{ column: 'sku', code: 'import_unknown_sku', value: 'AA' }]);
 });
