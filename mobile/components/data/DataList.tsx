@@ -77,7 +77,6 @@ export function DataList<Item>(props: DataListProps<Item>) {
         numColumns={columns}
         keyExtractor={keyOf}
         CellRendererComponent={ListCell}
-        drawDistance={drawsAhead ? undefined : 0}
         overrideProps={FIRST_SCREENFUL}
         renderItem={({ item, index }) =>
           flush ? renderItem(item, index) : <View style={styles.cell}>{renderItem(item, index)}</View>
@@ -126,6 +125,7 @@ export function DataList<Item>(props: DataListProps<Item>) {
           </View>
         }
         {...props.listProps}
+        drawDistance={drawsAhead ? props.listProps?.drawDistance : 0}
       />
       {add && <AddButton {...add} />}
     </View>

@@ -27,6 +27,11 @@ const searchable = remembering((text: string) => ` ${nameWords(text).join(' ')}|
 
 const namesOf = remembering((product: Product) => spellingsOf(product).join(' '));
 
+/** Does ahead what would otherwise hold up the first key of a search. */
+export function prepareSearch(products: Iterable<Product>): void {
+  for (const product of products) searchable(namesOf(product));
+}
+
 /** Keeps those of one product's offers that match. Returns the same array when all do. */
 export type OfferSieve = (productId: string, offers: readonly Offer[]) => readonly Offer[];
 

@@ -25,8 +25,8 @@ export async function mapPaced<Item, Result>(
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const batch of batchesOf(items)) {
-    results.push(...batch.map((item) => convert(item)));
     if (items.length > batch.length) await setImmediate();
+    results.push(...batch.map((item) => convert(item)));
   }
   return results;
 }
