@@ -13,8 +13,11 @@ const config: ExpoConfig = {
     // The session token sits in AsyncStorage, which a backup would copy off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: '#0A7EA4' },
-    // Downloads are only ever written; expo-media-library asks for these whatever its options say.
     blockedPermissions: [
+      // Expo's template asks for these two, and nothing here uses them.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      // Downloads are only ever written; expo-media-library asks for these whatever its options say.
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
     ],

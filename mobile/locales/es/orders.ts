@@ -119,13 +119,13 @@ export default {
     },
     rejected: {
       button: 'Rechazar',
-      title: '¿Rechazar el pedido {{number}}?',
+      title: '¿Rechazar {{number}}?',
       hint: 'Se avisa al comprador al instante. No se puede deshacer.',
       confirm: 'Rechazar',
     },
     cancelled: {
       button: 'Cancelar pedido',
-      title: '¿Cancelar el pedido {{number}}?',
+      title: '¿Cancelar {{number}}?',
       hint: 'Se avisa al proveedor al instante. No se puede deshacer.',
       confirm: 'Sí, cancelar',
     },
@@ -137,7 +137,7 @@ export default {
     },
     finished: {
       button: 'Finalizar',
-      title: 'Finalizar el pedido {{number}}',
+      title: 'Finalizar {{number}}',
       hint: 'Indique lo que ha aceptado. Un pedido finalizado ya no cambia.',
       confirm: 'Finalizar',
     },
