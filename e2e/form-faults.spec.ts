@@ -58,7 +58,13 @@ for (const [name, arrange] of Object.entries({ ...companyForms, ...offerForms, .
     if (!form.learnsBySocket) {
       await expectKept(TIME_OUT);
       await setFault('none');
-      await press(page, retry);
+      if (form.correction) {
+        await fill(page, form.correction);
+        await press(page, retry);
+        await expect(shown(page, 'Your earlier try was saved after all')).toBeInViewport();
+        await fill(page, form.typed);
+      }
+      await press(page, form.correction ? submit : retry);
       await expect(shown(page, TIME_OUT)).toHaveCount(0);
       await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
     }

@@ -22,6 +22,8 @@ export interface Form {
   retry?: string;
   /** What a 409 says, where the form has its own words. */
   conflict?: string;
+  /** A change made after the time-out, which must not create a second record. */
+  correction?: Record<string, string>;
   /** The records that this form has made or changed. One is expected in the end. */
   saved: () => Promise<unknown[]>;
   /** What the screen says once it knows of the save. */

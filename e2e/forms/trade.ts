@@ -104,6 +104,7 @@ export const tradeForms: FormTable = {
       'Deadline for bids': tomorrow().slice(0, 16),
     },
     submit: 'Launch tender',
+    correction: { Packages: '120' },
     saved: holding(buyer, '/tenders', 'Nets of 2 kg'),
     done: 'Tender launched.',
   }),

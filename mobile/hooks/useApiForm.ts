@@ -22,6 +22,8 @@ interface ApiFormOptions<Values extends FieldValues, Schema extends z.ZodType, R
   fieldOfCode?: Partial<Record<FailureCode, Path<Values>>>;
   /** False where leaving loses nothing worth a question. */
   askBeforeLeaving?: boolean;
+  /** Keeps one key whatever is typed, so that a correction after a lost answer cannot create a second record. */
+  createsOnce?: boolean;
   submit: (body: z.output<Schema>, request: { idempotencyKey: string; values: Values }) => Promise<Result>;
   onSuccess?: (result: Result) => void;
   /** Returns true when it has told the user itself. */
@@ -85,7 +87,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
     if (Object.keys(problems).length > 0) return showProblems(problems);
     let result: Result;
     try {
-      result = await options.submit(body, { idempotencyKey: keyFor(body), values });
+      result = await options.submit(body, { idempotencyKey: keyFor(options.createsOnce ? null : body), values });
     } catch (error) {
       return showFailure(error);
     }

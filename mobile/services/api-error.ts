@@ -51,5 +51,6 @@ export const failedWith = (error: unknown, ...codes: FailureCode[]): error is Ap
 export function errorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('failures.unexpected');
   const { code, params, message } = error;
+  if (code === 'idempotency_key_reused') return i18n.t('failures.savedEarlier');
   return code === 'offline' || code === 'timeout' ? i18n.t(`failures.${code}`) : issueText({ code, params }, message);
 }

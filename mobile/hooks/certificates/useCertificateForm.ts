@@ -39,6 +39,7 @@ export function useCertificateForm() {
     }),
     // A proxy's own limit on size answers with the general code.
     fieldOfCode: { too_large: 'file' },
+    createsOnce: true,
     submit: ({ file, ...input }, { idempotencyKey }) => uploadCertificate(input, file, idempotencyKey),
     onError: (error) => setMayRetry(error instanceof ApiError && (error.status === 0 || error.status >= 500)),
     onSuccess() {

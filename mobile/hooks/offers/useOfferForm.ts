@@ -52,6 +52,7 @@ export function useOfferForm({ offer, original }: OfferFormSource) {
     blankNumber: null,
     toInput: (values) => toOfferInput(values, savingAs.current),
     fieldOfCode: { sku_taken: 'sku', stock_changed: 'availablePackages' },
+    createsOnce: true,
     submit: (input, { idempotencyKey }) => send(input, idempotencyKey),
     onSuccess: (saved) => {
       rememberOwnOffers([saved]);

@@ -37,6 +37,7 @@ export function useTenderForm(start: TenderStart) {
     defaultValues: startingValues(start),
     numbers: ['packages', 'netWeightKg', 'targetPrice'],
     blankNumber: null,
+    createsOnce: true,
     submit: (input, { idempotencyKey }) =>
       draft ? changeTender(draft.id, input) : createTender(input, idempotencyKey),
     onSuccess: (tender) => {

@@ -46,6 +46,7 @@ export default {
   failures: {
     offline: 'No connection. Check your network and try again.',
     timeout: 'The server took too long to answer. Try again.',
+    savedEarlier: 'Your earlier try was saved after all, without these changes. Go back to find it in the list.',
     unexpected: 'Something went wrong. Try again.',
   },
   discard: {

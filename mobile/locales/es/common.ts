@@ -48,6 +48,7 @@ export default {
   failures: {
     offline: 'Sin conexión. Compruebe su red e inténtelo de nuevo.',
     timeout: 'El servidor ha tardado demasiado en responder. Inténtelo de nuevo.',
+    savedEarlier: 'Su intento anterior sí se guardó, sin estos cambios. Vuelva a la lista para encontrarlo.',
     unexpected: 'Algo ha fallado. Inténtelo de nuevo.',
   },
   discard: {

@@ -58,6 +58,8 @@ export default {
   failures: {
     offline: 'Pas de connexion. Vérifiez votre réseau et réessayez.',
     timeout: 'Le serveur a mis trop de temps à répondre. Réessayez.',
+    savedEarlier:
+      'Votre essai précédent a bien été enregistré, sans ces modifications. Revenez à la liste pour le retrouver.',
     unexpected: 'Une erreur est survenue. Réessayez.',
   },
   discard: {
