@@ -55,6 +55,7 @@ test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and
   await card(dear).click();
   await bid(dear, '11.50');
   await card(cheap).click();
+  await field(cheap, 'Note').fill('Class I, from Valencia');
   await bid(cheap, '10.75');
   await expect(buying.getByTestId('bid')).toContainText([
     /Agrumes du Cap.*€10\.75.*€1\.08/,
@@ -82,6 +83,7 @@ test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and
 
   await press(cheap, 'View order');
   for (const page of [buying, cheap]) {
+    await expect(page.getByTestId('order-snapshot')).toContainText('Class I, from Valencia');
     await press(page, 'Open the tender');
     await expect(page).toHaveURL(`/tenders/${items[0].tenderId}`);
     await expect(status(page)).toHaveText('Awarded');

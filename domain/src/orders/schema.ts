@@ -26,6 +26,8 @@ export const offerSnapshot = goods.extend({
   pricePerPackage: z.number(),
   availablePackages: z.number().nullable(),
   validUntil: z.string().nullable(),
+  /** In an order from a tender: the winning bid's note, where a supplier states origin or class. */
+  bidNote: z.string().optional(),
   productNames: translated,
   buyer: companyIdentity,
   supplier: companyIdentity,

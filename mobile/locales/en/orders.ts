@@ -87,6 +87,7 @@ export default {
       buyer: 'Check what arrived, then finish the order.',
       supplier: 'Waiting for the buyer to state what arrived.',
     },
+    bidNote: 'Note on the bid',
     nothingDue: 'Nothing is due',
     reception: 'What arrived',
     ordered: 'Ordered',

@@ -89,6 +89,7 @@ export default {
       buyer: 'Compruebe lo recibido y finalice el pedido.',
       supplier: 'A la espera de que el comprador indique lo recibido.',
     },
+    bidNote: 'Nota de la puja',
     nothingDue: 'No se debe nada',
     reception: 'Recepción',
     ordered: 'Pedido',

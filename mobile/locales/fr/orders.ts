@@ -89,6 +89,7 @@ export default {
       buyer: 'Vérifiez ce qui est arrivé, puis terminez la commande.',
       supplier: 'En attente de la réception par l’acheteur.',
     },
+    bidNote: 'Note du fournisseur',
     nothingDue: 'Rien n’est dû',
     reception: 'Réception',
     ordered: 'Commandé',

@@ -19,7 +19,7 @@ function awardableBid(tender: Tender, bidId: string): Bid {
 
 const awardedGoods = (
   { productId, caliber, packaging, netWeightKg, currency }: Tender,
-  pricePerPackage: number,
+  { pricePerPackage, note }: Bid,
 ): OrderedGoods => ({
   id: null,
   productId,
@@ -37,6 +37,7 @@ const awardedGoods = (
   pricePerPackage,
   availablePackages: null,
   validUntil: null,
+  bidNote: note || undefined,
 });
 
 export async function awardTender(tx: Tx, actor: Actor, tenderId: string, bidId: string): Promise<Tender> {
@@ -45,7 +46,8 @@ export async function awardTender(tx: Tx, actor: Actor, tenderId: string, bidId:
   const link = await holdActiveLink(tx.db, { buyerCompanyId: actor.companyId, supplierCompanyId });
   if (!link) throw conflict('bid_gone');
   const tender = await lockAs(tx, 'buyer', actor, tenderId);
-  const { packages, pricePerPackage } = awardableBid(tender, bidId);
+  const winning = awardableBid(tender, bidId);
+  const { packages, pricePerPackage } = winning;
 
   const { currency } = tender;
   const deliveryDate = awardDeliveryDate(tender.deliveryFrom, todayIn(actor.timeZone, tx.now));
@@ -54,7 +56,7 @@ export async function awardTender(tx: Tx, actor: Actor, tenderId: string, bidId:
     by: actor,
     source: 'tender',
     tenderId,
-    goods: awardedGoods(tender, pricePerPackage),
+    goods: awardedGoods(tender, winning),
     packages,
     pricePerPackage,
     deliveryDate,

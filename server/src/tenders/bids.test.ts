@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@fruit/domain/dates';
 import { describe, expect, it } from 'vitest';
+import { readPdf } from '../../test/documents';
 import { tendering } from '../../test/tendering';
 import { useWorld } from '../../test/world';
 
@@ -40,7 +41,7 @@ describe('a bid', () => {
 describe('an award', () => {
   it('makes an order from the tender and the bid, and mails the winner', async () => {
     const { buyer, first, second, tender, path, bid, award, endFirstLink } = await tendering(world);
-    const winning = await bid(first, 10.75, { packages: 60 });
+    const winning = await bid(first, 10.75, { packages: 60, note: 'Class I, from Girona' });
     const { status, body } = await award(winning);
     expect([status, body.status, body.awardedBidId]).toEqual([200, 'awarded', winning.body.id]);
     expect(await buyer.ok.get(path)).toEqual(body);
@@ -69,6 +70,9 @@ describe('an award', () => {
 
     await endFirstLink();
     expect(await buyer.ok.get(path)).toMatchObject({ bids: [winning.body], orderId: body.orderId });
+    expect((await first.ok.get(`/orders/${order.id}`)).offerSnapshot.bidNote).toBe('Class I, from Girona');
+    const { text } = await readPdf(await first.ok.get(`/orders/${order.id}/pdf`));
+    expect(text).toContain('Note on the bid Class I, from Girona');
   });
 
   it('may follow the deadline, and then delivers today if the window has begun', async () => {

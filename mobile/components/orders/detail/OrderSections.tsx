@@ -124,6 +124,7 @@ export function GoodsSection({ snapshot }: { snapshot: OfferSnapshot }) {
       {(Object.keys(facts) as (keyof typeof facts)[]).map((name) => (
         <ValueRow key={name} label={labelOf(name)} value={facts[name]} />
       ))}
+      <ValueRow label={t('orders:detail.bidNote')} value={snapshot.bidNote} />
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { fillIn } from '@fruit/domain/text';
 import { factsOf } from '../facts';
 import type { Reader } from '../reader';
 import { Paper } from './paper';
-import { printCertificates, printDetails, printHistory, printNote } from './record';
+import { printCertificates, printDetails, printHistory, printNotes } from './record';
 import { STYLES } from './style';
 import { printParties, printQuantities, printTitle, printTotal } from './summary';
 
@@ -14,7 +14,7 @@ const SECTIONS = [
   printTotal,
   printQuantities,
   printDetails,
-  printNote,
+  printNotes,
   printCertificates,
   printHistory,
 ];

@@ -35,10 +35,15 @@ export function printDetails(paper: Paper, facts: OrderFacts, reader: Reader): v
   }
 }
 
-export function printNote(paper: Paper, { order }: OrderFacts, { texts }: Reader): void {
-  if (!order.note) return;
-  paper.heading([{ text: texts.fields.note, span: WHOLE }]);
-  paper.paragraph({ text: order.note, span: WHOLE });
+export function printNotes(paper: Paper, { order, goods }: OrderFacts, { texts }: Reader): void {
+  for (const [title, text] of [
+    [texts.pdf.bidNote, goods.bidNote],
+    [texts.fields.note, order.note],
+  ] as const) {
+    if (!text) continue;
+    paper.heading([{ text: title, span: WHOLE }]);
+    paper.paragraph({ text, span: WHOLE });
+  }
 }
 
 /** Expiry is judged on the delivery date, so the page reads the same in any later year. */

@@ -56,6 +56,7 @@ export const en = {
   pdf: {
     vat: 'VAT {{number}}',
     deliveryOn: 'Delivery on {{date}}',
+    bidNote: 'Note on the bid',
     nothingDue: 'Nothing is due',
     quantity: 'Quantity',
     packages: 'Packages',

@@ -58,6 +58,7 @@ export const es: DocumentTexts = {
   pdf: {
     vat: 'NIF-IVA {{number}}',
     deliveryOn: 'Entrega el {{date}}',
+    bidNote: 'Nota de la puja',
     nothingDue: 'No se debe nada',
     quantity: 'Cantidad',
     packages: 'Cajas',

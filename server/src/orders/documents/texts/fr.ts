@@ -58,6 +58,7 @@ export const fr: DocumentTexts = {
   pdf: {
     vat: 'TVA {{number}}',
     deliveryOn: 'Livraison le {{date}}',
+    bidNote: 'Note du fournisseur',
     nothingDue: 'Rien n’est dû',
     quantity: 'Quantité',
     packages: 'Colis',
