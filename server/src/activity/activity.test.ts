@@ -115,3 +115,18 @@ it('forgets items after 90 days', async () => {
   await world.runJobs();
   expect(await admin.all('/activity')).toMatchObject([{ subjectId: 'new' }]);
 });
+
+it('marks a conversation read while its messages keep arriving', async () => {
+  const reader = await world.company();
+  const message = { companyId: reader.companyId, side: 'buyer', kind: 'messageReceived', subjectId: 'thread' };
+  let isTalking = true;
+  async function talk() {
+    while (isTalking) await transact(world.services, (tx) => notify(tx, { ...message, details: ORDER }));
+  }
+  const talking = talk();
+  const statuses = new Set();
+  for (let turn = 0; turn < 60; turn++) statuses.add((await reader.post('/activity/read', {})).status);
+  isTalking = false;
+  await talking;
+  expect([...statuses]).toEqual([200]);
+});

@@ -63,7 +63,9 @@ export async function listUnread(db: Db, actor: Actor): Promise<UnreadActivity> 
 export async function markRead(db: Db, actor: Actor, { subjectIds }: ReadMark): Promise<void> {
   const unread = inboxOf(db, actor)
     .select((row) => ['id', row.val(actor.uid).as('reader')])
-    .where('read.member_id', 'is', null);
+    .where('read.member_id', 'is', null)
+    // A new message deletes its thread's last item, perhaps at this very moment.
+    .forKeyShare('activities');
   await db
     .insertInto('activity_reads')
     .columns(['activity_id', 'member_id'])

@@ -140,7 +140,7 @@ describe('who sees a certificate', () => {
     expect((await buyer.delete(`/certificates/${removed.id}`)).status).toBe(404);
     expect((await supplier.delete(`/certificates/${removed.id}`)).status).toBe(204);
     expect([await titlesSeenBy(supplier), await titlesSeenBy(buyer)]).toEqual([['GRASP'], ['GRASP']]);
-    expect(await fileStatus(buyer, removed)).toBe(404);
+    expect([await fileStatus(buyer, removed), await fileStatus(supplier, removed)]).toEqual([404, 404]);
     expect((await buyer.ok.get(`/offers/${offer.id}`)).certificateIds).toEqual([staying.id]);
   });
 

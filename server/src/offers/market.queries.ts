@@ -31,7 +31,9 @@ export const linksWithSupplier = (db: Db) =>
 /** Who may see an offer: a buyer with an active link to its supplier, once it is published and until it is deleted. */
 const visibleOffers = (db: Db, buyerCompanyId: string) =>
   linksWithSupplier(db)
-    .innerJoin('offers', 'offers.supplier_company_id', 'link.supplier_company_id')
+    // A cross join makes SQLite start from the buyer's links, not from all suppliers' offers of a product.
+    .crossJoin('offers')
+    .whereRef('offers.supplier_company_id', '=', 'link.supplier_company_id')
     .where('link.buyer_company_id', '=', buyerCompanyId)
     .where(sql<SqlBool>`link.status = 'active' and offers.state not in ('draft', 'deleted')`);
 

@@ -140,3 +140,12 @@ describe('editing', () => {
     });
   });
 });
+
+it('starts a new price history when an offer becomes another product', async () => {
+  const { buyer, supplier } = await world.pair();
+  const { id } = await world.offer(supplier, { pricePerPackage: 12 });
+  await supplier.ok.patch(`/offers/${id}`, { pricePerPackage: 13 });
+  await supplier.ok.patch(`/offers/${id}`, { productId: 'avocado' });
+  const { items } = await buyer.ok.get(`/offers/${id}/price-history`);
+  expect(items.map((point) => point.pricePerPackage)).toEqual([13]);
+});

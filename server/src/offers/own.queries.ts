@@ -68,3 +68,7 @@ export async function storeOffers(db: Db, rows: OfferRow[], prices: OfferPriceRo
   }
   for (const batch of batchesOf(prices)) await db.insertInto('offer_prices').values(batch).execute();
 }
+
+export async function forgetPrices(db: Db, offerIds: string[]): Promise<void> {
+  for (const batch of batchesOf(offerIds)) await db.deleteFrom('offer_prices').where('offer_id', 'in', batch).execute();
+}

@@ -7,7 +7,14 @@ import { fromJsonText } from '../platform/json-text';
 import { found, Refusal, refuseIfAny } from '../platform/refusals';
 import type { Tx } from '../platform/transaction';
 import { announceOffers } from './broadcast';
-import { findOwnCertificates, findProducts, findSkuHolders, lockOwnOffers, storeOffers } from './own.queries';
+import {
+  findOwnCertificates,
+  findProducts,
+  findSkuHolders,
+  forgetPrices,
+  lockOwnOffers,
+  storeOffers,
+} from './own.queries';
 import { withListing } from './present';
 import { blankOffer, reviseOffer } from './revise';
 import { offerGoodsChanged } from './signals';
@@ -24,6 +31,8 @@ interface Revision {
 
 const isNew = ({ before }: Revision) => before.version === 0;
 const isKnownToBuyers = (row: OfferRow) => row.version > 0 && row.state !== 'draft';
+
+const changesProduct = ({ before, row }: Revision) => before.version > 0 && row.product_id !== before.product_id;
 
 const addedCertificates = ({ before, row }: Revision) =>
   fromJsonText(row.certificate_ids).filter((id) => !before.certificate_ids.includes(`"${id}"`));
@@ -61,7 +70,7 @@ function pricePointOf({ before, row }: Revision): OfferPriceRow[] {
   const { price, net_weight_grams, currency } = row;
   if (row.state === 'draft' || price === null || net_weight_grams === null) return [];
   const isSame = price === before.price && net_weight_grams === before.net_weight_grams && currency === before.currency;
-  if (isSame && isKnownToBuyers(before)) return [];
+  if (isSame && isKnownToBuyers(before) && !changesProduct({ before, row })) return [];
   return [{ offer_id: row.id, offer_version: row.version, set_at: row.updated_at, price, net_weight_grams, currency }];
 }
 
@@ -77,6 +86,10 @@ function changesGoods(revision: Revision): boolean {
 
 async function store(tx: Tx, companyId: string, revisions: Revision[]): Promise<OfferRow[]> {
   const rows = revisions.map(({ row }) => row);
+  await forgetPrices(
+    tx.db,
+    revisions.filter(changesProduct).map(({ row }) => row.id),
+  );
   await storeOffers(tx.db, rows, revisions.flatMap(pricePointOf));
   const offerIds = revisions.filter(changesGoods).map(({ row }) => row.id);
   if (offerIds.length > 0) await tx.raise(offerGoodsChanged, { offerIds });

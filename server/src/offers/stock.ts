@@ -28,10 +28,16 @@ export async function reserveStock(tx: Tx, movement: Movement): Promise<void> {
   announceOffers(tx, offer.supplier_company_id, [movement.offerId]);
 }
 
-/** The caller makes sure that an order is released once. An offer that now sells another product gets nothing back. */
+interface Release extends Movement {
+  productId: string;
+  netWeightGrams: number | null;
+  orderedAt: number;
+}
+
+/** The caller makes sure that an order is released once. An offer of another product or weight by now gets nothing. */
 export async function releaseStock(
   tx: Tx,
-  { offerId, packages, productId, orderedAt }: Movement & { productId: string; orderedAt: number },
+  { offerId, packages, productId, netWeightGrams, orderedAt }: Release,
 ): Promise<void> {
   const offer = await tx.db
     .updateTable('offers')
@@ -44,6 +50,7 @@ export async function releaseStock(
     }))
     .where('id', '=', offerId)
     .where('product_id', '=', productId)
+    .where('net_weight_grams', '=', netWeightGrams)
     .returning('supplier_company_id')
     .executeTakeFirst();
   if (offer) announceOffers(tx, offer.supplier_company_id, [offerId]);

@@ -43,6 +43,7 @@ export async function moveOrder(tx: Tx, actor: Actor, id: string, change: Status
       offerId: row.offer_id,
       packages: row.packages,
       productId: row.product_id,
+      netWeightGrams: row.net_weight_grams,
       orderedAt: row.placed_at,
     });
     if (status === 'rejected' && change.pauseOffer) await pauseOffer(tx, actor, row.offer_id);

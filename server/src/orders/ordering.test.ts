@@ -134,13 +134,16 @@ describe('an order’s status', () => {
     expect(await stock()).toBe(50);
   });
 
-  it('releases nothing onto an offer that now sells another product', async () => {
-    const { supplier, offer, place, move, stock } = await trade();
-    const { body: order } = await place();
-    await supplier.ok.patch(`/offers/${offer.id}`, { productId: 'pear', availablePackages: 100 });
-    expect((await move('buyer', order, 'cancelled')).status).toBe(200);
-    expect(await stock()).toBe(100);
-  });
+  it.each([{ productId: 'pear' }, { netWeightKg: 400 }])(
+    'releases nothing onto an offer changed to %o',
+    async (goods) => {
+      const { supplier, offer, place, move, stock } = await trade();
+      const { body: order } = await place();
+      await supplier.ok.patch(`/offers/${offer.id}`, { ...goods, availablePackages: 100 });
+      expect((await move('buyer', order, 'cancelled')).status).toBe(200);
+      expect(await stock()).toBe(100);
+    },
+  );
 
   it('can pause the offer with the rejection', async () => {
     const { place, move, seen } = await trade();

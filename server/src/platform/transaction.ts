@@ -24,7 +24,7 @@ export async function transact<Result>(
   const effects: (() => void)[] = [];
   let result: Result;
   try {
-    result = await services.database.transaction((db) => {
+    result = await services.database.transaction(async (db) => {
       const tx: Tx = {
         db,
         services,

@@ -9,16 +9,9 @@ import { addMember } from '../membership';
 import { getCompany } from '../queries';
 import { inviteMail } from './invite-mail';
 import { announceTeam, lockTeam, requireStillAdmin } from './members';
-import { countInvitesSince } from './queries';
+import { countInvitesSince, revokePending } from './queries';
 
 const MAX_INVITES_PER_DAY = 200;
-
-const revokePending = (tx: Tx, companyId: string) =>
-  tx.db
-    .updateTable('invites')
-    .set({ status: 'revoked' })
-    .where('company_id', '=', companyId)
-    .where('status', '=', 'pending');
 
 /** Inviting an address again replaces its invitation. The answer is the same whether or not the address is known. */
 export async function inviteColleague(tx: Tx, actor: Actor, { email, role }: InviteInput): Promise<Invite> {
@@ -30,8 +23,16 @@ export async function inviteColleague(tx: Tx, actor: Actor, { email, role }: Inv
     throw refusal(429, 'too_many_invites', { params: { max: MAX_INVITES_PER_DAY } });
   }
 
-  await revokePending(tx, companyId).where('email', '=', email).execute();
-  const row = { id: newId(), company_id: companyId, email, role, status: 'pending', created_at: tx.now } as const;
+  await revokePending(tx.db, companyId).where('email', '=', email).execute();
+  const row = {
+    id: newId(),
+    company_id: companyId,
+    email,
+    role,
+    status: 'pending',
+    invited_by: actor.uid,
+    created_at: tx.now,
+  } as const;
   await tx.db.insertInto('invites').values(row).execute();
 
   const invite = presentInvite({ ...row, company_name: (await getCompany(tx.db, companyId)).name });
@@ -49,7 +50,7 @@ export async function revokeInvite(tx: Tx, actor: Actor, id: string): Promise<vo
     await selectInvites(tx.db).where('invites.id', '=', id).where('company_id', '=', companyId).executeTakeFirst(),
   );
   if (status === 'accepted') throw conflict('already_member');
-  await revokePending(tx, companyId).where('id', '=', id).execute();
+  await revokePending(tx.db, companyId).where('id', '=', id).execute();
   announceTeam(tx, companyId);
 }
 
@@ -66,7 +67,7 @@ async function holdInviteTo(tx: Tx, email: string, id: string) {
 export async function declineInvite(tx: Tx, email: string, id: string): Promise<void> {
   const { companyId, status } = await holdInviteTo(tx, email, id);
   if (status === 'accepted') throw conflict('invite_closed');
-  await revokePending(tx, companyId).where('id', '=', id).execute();
+  await revokePending(tx.db, companyId).where('id', '=', id).execute();
   announceTeam(tx, companyId);
 }
 

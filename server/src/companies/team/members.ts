@@ -7,7 +7,7 @@ import { lockRow } from '../../platform/database/locks';
 import type { MemberRow } from '../../platform/database/tables/accounts';
 import { conflict, forbidden, found } from '../../platform/refusals';
 import type { Tx } from '../../platform/transaction';
-import { selectTeam } from './queries';
+import { revokePending, selectTeam } from './queries';
 
 /** Locks the company and gives its team as it is now, which may differ from when the request arrived. */
 export async function lockTeam(tx: Tx, companyId: string): Promise<MemberRow[]> {
@@ -23,6 +23,10 @@ function requireOtherAdmin(team: MemberRow[], uid: string): void {
   if (!team.some(({ id, role }) => id !== uid && role === 'admin')) throw conflict('last_admin');
 }
 
+/** Or a member could get back what was taken away, through a second address. */
+const revokeInvitesBy = (tx: Tx, member: MemberRow) =>
+  revokePending(tx.db, member.company_id).where('invited_by', '=', member.id);
+
 export const announceTeam = (tx: Tx, companyId: string): void =>
   tx.emit([companyId], 'company:updated', { id: companyId });
 
@@ -32,6 +36,7 @@ export async function changeRole(tx: Tx, actor: Actor, uid: string, role: Role):
   if (role !== 'admin') requireOtherAdmin(team, uid);
   requireStillAdmin(team, actor);
   await tx.db.updateTable('members').set({ role }).where('id', '=', uid).execute();
+  if (role !== 'admin') await revokeInvitesBy(tx, member).where('role', '=', 'admin').execute();
   announceTeam(tx, actor.companyId);
   return presentMember({ ...member, role });
 }
@@ -41,10 +46,11 @@ export async function removeMember(tx: Tx, actor: Actor, uid: string): Promise<v
   const isLeaving = uid === actor.uid;
   if (!isLeaving && actor.role !== 'admin') throw forbidden();
   const team = await lockTeam(tx, actor.companyId);
-  const { email } = found(team.find(({ id }) => id === uid));
+  const member = found(team.find(({ id }) => id === uid));
   requireOtherAdmin(team, uid);
   if (!isLeaving) requireStillAdmin(team, actor);
   await tx.db.updateTable('members').set({ active: 0 }).where('id', '=', uid).execute();
-  await endSessions(tx, { email });
+  await revokeInvitesBy(tx, member).execute();
+  await endSessions(tx, { email: member.email });
   announceTeam(tx, actor.companyId);
 }

@@ -44,3 +44,10 @@ export async function countInvitesSince(db: Db, companyId: string, moment: numbe
     .executeTakeFirstOrThrow();
   return invites;
 }
+
+export const revokePending = (db: Db, companyId: string) =>
+  db
+    .updateTable('invites')
+    .set({ status: 'revoked' })
+    .where('company_id', '=', companyId)
+    .where('status', '=', 'pending');

@@ -156,3 +156,18 @@ describe('the last admin', () => {
     }
   });
 });
+
+it('revokes the invitations of a removed admin, and those for admins of a demoted one', async () => {
+  const founder = await world.company();
+  const [removed, demoted] = [await world.colleague(founder, 'admin'), await world.colleague(founder, 'admin')];
+  const invite = (by, role) => by.ok.post('/invites', { email: newEmail(), role });
+  const kept = [await invite(founder, 'admin'), await invite(demoted, 'buyer')];
+  const revoked = [await invite(removed, 'admin'), await invite(removed, 'buyer'), await invite(demoted, 'admin')];
+  await founder.ok.delete(`/members/${removed.uid}`);
+  await founder.ok.patch(`/members/${demoted.uid}`, { role: 'buyer' });
+
+  expect(await founder.all('/invites')).toEqual(kept);
+  for (const { id, email } of revoked) {
+    expect(refusalOf(await (await world.signIn(email)).post(`/invites/${id}/accept`))).toEqual([409, 'invite_closed']);
+  }
+});

@@ -11,6 +11,7 @@ import { negotiations } from './009-negotiations';
 import { tenders } from './010-tenders';
 import { supplierCards } from './011-supplier-cards';
 import { lookups } from './012-lookups';
+import { inviteAuthors } from './013-invite-authors';
 
 /** In the order in which they run. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-tenders': tenders,
   '011-supplier-cards': supplierCards,
   '012-lookups': lookups,
+  '013-invite-authors': inviteAuthors,
 };

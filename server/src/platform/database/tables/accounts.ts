@@ -63,6 +63,8 @@ export interface InviteRow {
   email: string;
   role: Role;
   status: 'pending' | 'accepted' | 'revoked';
+  /** The member who sent it. */
+  invited_by: string | null;
   created_at: number;
 }
 
