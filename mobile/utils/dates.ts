@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fruit/domain/dates';
 import { i18n } from '@/locales/i18n';
-import { dateFormat } from './intl';
+import { dateFormat, remembered } from './intl';
 
 /** An ISO timestamp, epoch milliseconds or a Date. */
 type Moment = string | number | Date;
@@ -38,14 +38,22 @@ export function formatWeekday(weekday: number): string {
   return formatDate(`2024-01-0${weekday}`, 'dayName');
 }
 
+/** Every row of a list has an age, and most have the same few. */
+const spans = new Map<string, string>();
+
 /** "5 min ago" or "in 3 h". Hermes has no Intl.RelativeTimeFormat. */
 export function formatRelative(value: Moment, now = Date.now()): string {
   const elapsed = now - new Date(value).getTime();
   // A device's clock may run a little behind the server's, which must not put a fresh record in the future.
   const direction = elapsed > -MINUTE_MS / 2 ? 'ago' : 'ahead';
   const span = Math.abs(elapsed);
-  if (span < MINUTE_MS) return i18n.t(`${direction}.now`);
-  if (span < HOUR_MS) return i18n.t(`${direction}.minutes`, { amount: Math.floor(span / MINUTE_MS) });
-  if (span < 2 * DAY_MS) return i18n.t(`${direction}.hours`, { amount: Math.floor(span / HOUR_MS) });
-  return i18n.t(`${direction}.days`, { amount: Math.floor(span / DAY_MS) });
+  const say = (unit: 'now' | 'minutes' | 'hours' | 'days', unitMs: number) => {
+    const amount = Math.floor(span / unitMs);
+    return remembered(spans, `${i18n.language} ${direction} ${unit} ${amount}`, () =>
+      i18n.t(`${direction}.${unit}`, { amount }),
+    );
+  };
+  if (span < MINUTE_MS) return say('now', MINUTE_MS);
+  if (span < HOUR_MS) return say('minutes', MINUTE_MS);
+  return span < 2 * DAY_MS ? say('hours', HOUR_MS) : say('days', DAY_MS);
 }

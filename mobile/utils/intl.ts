@@ -5,7 +5,7 @@ const tags = new Map<string, string>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
-function remembered<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
+export function remembered<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
   const value = cache.get(key) ?? create();
   cache.set(key, value);
   return value;

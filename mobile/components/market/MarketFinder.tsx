@@ -7,19 +7,23 @@ import { countFilters, NO_FILTERS } from '@/stores/market/matching';
 import { FilterChips } from './FilterChips';
 import { FilterFields } from './FilterFields';
 
+function MarketSearch() {
+  const { t } = useTranslation('market');
+  const search = useMarketFilters((state) => state.search);
+  return <SearchBox grow value={search} onChange={setSearch} placeholder={t('search')} />;
+}
+
+// Made once, so that a filter does not draw the search again, nor a search the filters.
+const searchBox = <MarketSearch />;
+
 /** The search, the filters and their chips. Market and Compare share their values. */
 export function MarketFinder({ productId }: { productId?: string }) {
-  const { t } = useTranslation('market');
-  const { filters: all, search } = useMarketFilters();
+  const all = useMarketFilters((state) => state.filters);
   const filters = productId ? { ...all, productId: '', category: '' } : all;
   const activeCount = countFilters(filters);
   return (
     <Stack gap="xs">
-      <FilterPanel
-        activeCount={activeCount}
-        onClear={() => setFilters(NO_FILTERS)}
-        beside={<SearchBox grow value={search} onChange={setSearch} placeholder={t('search')} />}
-      >
+      <FilterPanel activeCount={activeCount} onClear={() => setFilters(NO_FILTERS)} beside={searchBox}>
         <FilterFields productId={productId} />
       </FilterPanel>
       {activeCount > 0 && <FilterChips filters={filters} />}

@@ -41,7 +41,7 @@ export function MarketList() {
     [toggleFold],
   );
 
-  const scrollProps = useScrollAnchor(handWatchers);
+  const scrollProps = useScrollAnchor(handWatchers, headers);
   const renderLine = (line: MarketLine) => {
     if (line.type === 'offer') return <OfferRow listed={line.offer} view={view} />;
     if (line.type === 'group')
@@ -87,7 +87,6 @@ export function MarketList() {
         ref: list,
         getItemType: typeOf,
         CellRendererComponent: PlainCell,
-        stickyHeaderIndices: headers,
         ...scrollProps,
       }}
     />

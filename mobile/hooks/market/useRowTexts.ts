@@ -1,7 +1,14 @@
 import type { PriceUnit } from '@fruit/domain/units';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '@/locales/i18n';
+import { formatNumber } from '@/utils/numbers';
 import { remembering } from '@/utils/remembering';
+
+const BLANK = '\0';
+
+/** For a text without plural forms, which can be translated once and filled in for each row. */
+const withText = (text: string) => (value: string) => text.replace(BLANK, () => value);
+const withNumber = (text: string) => (value: number) => withText(text)(formatNumber(value));
 
 function textsInCurrentLanguage() {
   const t = i18n.getFixedT(null, ['market', 'common']);
@@ -11,16 +18,16 @@ function textsInCurrentLanguage() {
     gone: t('row.gone'),
     compare: t('group.compare'),
     less: t('group.less'),
-    more: remembering((number: number) => t('group.more', { number })),
+    more: withNumber(t('group.more', { number: BLANK })),
     unit: remembering((unit: PriceUnit) => t(`common:units.${unit}`)),
-    orderFrom: remembering((supplier: string) => t('orderFrom', { supplier })),
-    qualityClass: remembering((name: string) => t('row.qualityClass', { name })),
-    left: remembering((number: number) => t('row.left', { number })),
+    orderFrom: withText(t('orderFrom', { supplier: BLANK })),
+    qualityClass: withText(t('row.qualityClass', { name: BLANK })),
+    left: withNumber(t('row.left', { number: BLANK })),
     offers: remembering((count: number) => t('offers', { count })),
     suppliers: remembering((count: number) => t('suppliers', { count })),
-    compareProduct: remembering((product: string) => t('group.compareProduct', { product })),
-    unpin: remembering((product: string) => t('group.unpin', { product })),
-    pin: remembering((product: string) => t('group.pin', { product })),
+    compareProduct: withText(t('group.compareProduct', { product: BLANK })),
+    unpin: withText(t('group.unpin', { product: BLANK })),
+    pin: withText(t('group.pin', { product: BLANK })),
   };
 }
 

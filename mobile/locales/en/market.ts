@@ -47,13 +47,13 @@ export default {
   group: {
     compare: 'Compare',
     compareProduct: 'Compare {{product}}',
-    more: 'Show {{number, number}} more',
+    more: 'Show {{number}} more',
     less: 'Show fewer',
     pin: 'Add {{product}} to favourites',
     unpin: 'Remove {{product}} from favourites',
   },
   row: {
-    left: '{{number, number}} left',
+    left: '{{number}} left',
     qualityClass: 'Cl. {{name}}',
     gone: 'No longer available',
     inCurrency: 'In {{currency}}',

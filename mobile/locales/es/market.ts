@@ -47,13 +47,13 @@ export default {
   group: {
     compare: 'Comparar',
     compareProduct: 'Comparar: {{product}}',
-    more: 'Ver {{number, number}} más',
+    more: 'Ver {{number}} más',
     less: 'Ver menos',
     pin: 'Añadir {{product}} a favoritos',
     unpin: 'Quitar {{product}} de favoritos',
   },
   row: {
-    left: '{{number, number}} disp.',
+    left: '{{number}} disp.',
     qualityClass: 'Cat. {{name}}',
     gone: 'Ya no disponible',
     inCurrency: 'En {{currency}}',

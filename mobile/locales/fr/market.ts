@@ -48,13 +48,13 @@ export default {
   group: {
     compare: 'Comparer',
     compareProduct: 'Comparer : {{product}}',
-    more: 'Voir {{number, number}} de plus',
+    more: 'Voir {{number}} de plus',
     less: 'Réduire',
     pin: 'Ajouter {{product}} aux favoris',
     unpin: 'Retirer {{product}} des favoris',
   },
   row: {
-    left: '{{number, number}} dispo.',
+    left: '{{number}} dispo.',
     qualityClass: 'Cat. {{name}}',
     gone: 'Plus disponible',
     inCurrency: 'En {{currency}}',

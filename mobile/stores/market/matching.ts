@@ -3,6 +3,7 @@ import type { Product } from '@fruit/domain/catalog/schema';
 import type { Offer } from '@fruit/domain/offers/schema';
 import { fold } from '@fruit/domain/text';
 import { remembering } from '@/utils/remembering';
+import type { OffersByProduct } from './book';
 
 export const NO_FILTERS = {
   productId: '',
@@ -27,8 +28,20 @@ const searchable = remembering((text: string) => ` ${nameWords(text).join(' ')}|
 
 const namesOf = remembering((product: Product) => spellingsOf(product).join(' '));
 
+const summaries = new WeakMap<readonly Offer[], string>();
+
+/** All the varieties and suppliers of one product's offers, by which a search can pass over most products at once. */
+function summaryOf(offers: readonly Offer[]): string {
+  const summary =
+    summaries.get(offers) ??
+    [...new Set(offers.flatMap((offer) => [offer.variety, offer.supplierName]))].map(searchable).join('');
+  summaries.set(offers, summary);
+  return summary;
+}
+
 /** Does ahead what would otherwise hold up the first key of a search. */
-export function prepareSearch(products: Iterable<Product>): void {
+export function prepareSearch(products: Iterable<Product>, byProduct: OffersByProduct): void {
+  for (const offers of byProduct.values()) summaryOf(offers);
   for (const product of products) searchable(namesOf(product));
 }
 
@@ -46,7 +59,8 @@ export function createSieve(
   const stems = stemmedWords(search);
   const wordTests = nameWords(search).map((word, position) => {
     const [start, whole] = [` ${word}`, `|${stems[position]}|`];
-    return remembering((text: string) => searchable(text).includes(start) || searchable(text).includes(whole));
+    const isAmong = (words: string) => words.includes(start) || words.includes(whole);
+    return { isAmong, isIn: remembering((text: string) => isAmong(searchable(text))) };
   });
   const narrows = Boolean(origin || supplierId || caliber || qualityClass || organic);
   const passes = (offer: Offer) =>
@@ -60,10 +74,11 @@ export function createSieve(
     const product = products.get(id);
     if ((productId && id !== productId) || (category && product?.category !== category)) return [];
     const names = product && wordTests.length > 0 ? namesOf(product) : '';
-    const unmet = wordTests.filter((isIn) => !isIn(names));
+    const unmet = wordTests.filter(({ isIn }) => !isIn(names));
+    if (!unmet.every(({ isAmong }) => isAmong(summaryOf(offers)))) return [];
     if (unmet.length === 0 && !narrows) return offers;
     return offers.filter(
-      (offer) => passes(offer) && unmet.every((isIn) => isIn(offer.variety) || isIn(offer.supplierName)),
+      (offer) => passes(offer) && unmet.every(({ isIn }) => isIn(offer.variety) || isIn(offer.supplierName)),
     );
   };
 }
