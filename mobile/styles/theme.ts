@@ -34,3 +34,7 @@ export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.tablet;
 }
+
+export function useIsSmallPhone(): boolean {
+  return useWindowDimensions().width < sizes.smallPhone;
+}

@@ -10,6 +10,8 @@ export const sizes = {
   target: 44,
   control: 48,
   addButton: 56,
+  /** Below this width, some texts are set smaller. */
+  smallPhone: 360,
   /** From this width on, lists gain columns. */
   tablet: 768,
   narrowPage: 680,

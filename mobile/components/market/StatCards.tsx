@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useProductName } from '@/hooks/catalog/useProductName';
 import { useMarketStats } from '@/hooks/market/useMarketStats';
 import { useCompany } from '@/hooks/session';
-import { makeStyles, useIsWide } from '@/styles/theme';
+import { makeStyles, useIsSmallPhone, useIsWide } from '@/styles/theme';
 import { formatMoney, formatNumber } from '@/utils/numbers';
 import { openCompare } from './links';
 
-/** Below this width a price needs the room of its chevron, and smaller figures. */
-const SMALL_PHONE = 360;
 const UNKNOWN = '–';
 const count = (value: number | undefined) => (value === undefined ? UNKNOWN : formatNumber(value));
 
@@ -27,7 +25,7 @@ interface StatCardProps {
 
 function StatCard({ name, label, value, share, onPress }: StatCardProps) {
   const styles = useStyles();
-  const small = useWindowDimensions().width < SMALL_PHONE;
+  const small = useIsSmallPhone();
   const frame = { testID: `stat-${name}`, style: [styles.card, { flex: share }] };
   const content = (
     <>

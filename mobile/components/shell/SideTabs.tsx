@@ -10,7 +10,7 @@ import { useUnreadCount } from '@/hooks/activity/useUnread';
 import { useCanAct } from '@/hooks/session';
 import { setSide } from '@/stores/session';
 import { useHeaderOptions } from '@/styles/navigation';
-import { useTheme } from '@/styles/theme';
+import { useIsSmallPhone, useTheme } from '@/styles/theme';
 import { HOME_OF } from '@/utils/routes';
 import { ScreenBoundary } from './ScreenBoundary';
 
@@ -59,6 +59,7 @@ export function SideTabs({ side }: { side: Side }) {
   const { colors, fonts } = useTheme();
   const headerOptions = useHeaderOptions();
   const insets = useSafeAreaInsets();
+  const small = useIsSmallPhone();
   const countUnread = useUnreadCount();
   const allowed = useCanAct(side);
 
@@ -82,7 +83,7 @@ export function SideTabs({ side }: { side: Side }) {
         // A label may use its tab's padding, which "Fournisseurs" needs on a small phone.
         tabBarLabelStyle: {
           fontFamily: fonts.semibold,
-          fontSize: 11,
+          fontSize: small ? 10 : 11,
           lineHeight: 14,
           marginHorizontal: -5,
           maxWidth: '120%',
