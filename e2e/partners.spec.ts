@@ -77,6 +77,29 @@ test('an invitation to someone who is already here appears on their open screen,
   await expect(shown(page, `No invitation is waiting for ${buyer.email}.`)).toBeVisible();
 });
 
+test('a supplier gives the percentage with an invitation, sent or accepted, and the first price seen has it', async ({
+  server,
+  open,
+}) => {
+  const [invited, inviting, supplier] = await Promise.all([newBuyer(server), newBuyer(server), newSupplier(server)]);
+  await publishOffer(supplier);
+  const page = await open(supplier, '/partners/invite?as=buyer');
+  await fill(page, { 'E-mail addresses': invited.email, 'Change to your list prices (%)': '10' });
+  await press(page, 'Send invitations');
+  await expect(page.getByTestId('sent-invitation')).toContainText('+10');
+  const customer = await open(invited, '/partners');
+  await press(customer, 'Accept');
+  await expect(offerRows(customer)).toContainText([/1\.32/]);
+
+  await inviting.post('/partner-invitations', { emails: [supplier.email], as: 'supplier' });
+  await openTab(page, 'Incoming');
+  await press(page, 'Set their prices first');
+  await fill(page, { 'Change to your list prices (%)': '-5' });
+  await press(page, 'Accept');
+  await expect(page).toHaveURL('/supplier/home');
+  expect((await inviting.get('/offers')).items).toMatchObject([{ pricePerPackage: 11.4 }]);
+});
+
 test('the company link survives sign-in and setup, and leads to a request that the owner accepts', async ({
   server,
   open,

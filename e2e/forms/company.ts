@@ -1,3 +1,4 @@
+import { signInMember } from '../support/actors';
 import { choose } from '../support/flows';
 import { field, press } from '../support/test';
 import { holding, type FormTable } from './form';
@@ -72,6 +73,20 @@ export const companyForms: FormTable = {
     saved: holding(buyer, '/partner-invitations', 'luc@example.com'),
     done: '2 addresses invited.',
   }),
+  async 'acceptance with a percentage'({ supplier }) {
+    const inviter = await signInMember(supplier.server, 'info@pina.example');
+    await inviter.post('/partner-invitations', { emails: [supplier.email], as: 'supplier' });
+    return {
+      user: supplier,
+      path: '/partners?tab=incoming',
+      before: (page) => press(page, 'Set their prices first'),
+      typed: { 'Change to your list prices (%)': '7,25' },
+      submit: 'Accept',
+      saved: holding(supplier, '/partner-links', '"priceAdjustmentPercent":7.25'),
+      done: /^Active$/,
+      learnsBySocket: true,
+    };
+  },
   async terms({ supplier }) {
     const [link] = await holding(supplier, '/partner-links', 'Panier Vert')();
     return {

@@ -3,7 +3,7 @@ import type { OrderSummary } from '@fruit/domain/orders/history';
 import type { Page } from '@fruit/domain/paging';
 import type { CompanyLink, DirectoryEntry } from '@fruit/domain/partners/directory';
 import type { LinkFigures } from '@fruit/domain/partners/figures';
-import type { InvitationInput, OpenInvitation, SentInvitation } from '@fruit/domain/partners/invitations';
+import type { FirstPrices, InvitationInput, OpenInvitation, SentInvitation } from '@fruit/domain/partners/invitations';
 import type { LinkStatus } from '@fruit/domain/partners/link-status';
 import type { LinkRequest, PartnerLink } from '@fruit/domain/partners/links';
 import type { TermsInput } from '@fruit/domain/partners/terms';
@@ -42,7 +42,8 @@ export const resendInvitation = (id: string) => http.post<SentInvitation>(`/part
 
 export const revokeInvitation = (id: string) => http.delete(`/partner-invitations/${id}`);
 
-export const acceptInvitation = (id: string) => http.post<PartnerLink>(`/partner-invitations/${id}/accept`);
+export const acceptInvitation = (id: string, prices?: FirstPrices) =>
+  http.post<PartnerLink>(`/partner-invitations/${id}/accept`, prices);
 
 export const declineInvitation = (id: string) => http.post<undefined>(`/partner-invitations/${id}/decline`);
 

@@ -4,6 +4,7 @@ import { receivedInvitation } from '../accounts/session';
 import type { Issue } from '../errors/codes';
 import { failsWith } from '../validation';
 import { readAddresses } from './addresses';
+import { adjustmentPercent } from './terms';
 
 export const MAX_ADDRESSES = 200;
 export const INVITATION_DAYS = 30;
@@ -16,6 +17,7 @@ export const sentInvitation = z.object({
   /** The invitee's side. */
   as: z.enum(SIDES),
   status: z.enum(['pending', 'expired', 'accepted', 'declined', 'revoked']),
+  priceAdjustmentPercent: z.number().nullable(),
   sentAt: z.string(),
   expiresAt: z.string(),
 });
@@ -45,5 +47,9 @@ const emails = z.union([pasted, z.array(z.string().max(1000)).max(10 * MAX_ADDRE
   return addresses;
 });
 
-export const invitationInput = z.object({ emails, as: z.enum(SIDES) });
+/** An invitation makes its link active at once, so the supplier gives the percentage when inviting or accepting. */
+export const firstPrices = z.object({ priceAdjustmentPercent: adjustmentPercent });
+export type FirstPrices = z.output<typeof firstPrices>;
+
+export const invitationInput = firstPrices.extend({ emails, as: z.enum(SIDES) });
 export type InvitationInput = z.output<typeof invitationInput>;

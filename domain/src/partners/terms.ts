@@ -14,8 +14,12 @@ export const terms = z.object({
 });
 export type Terms = z.infer<typeof terms>;
 
+export const adjustmentPercent = field.withDecimals(z.number().min(-50).max(100), 2).nullish();
+
+export const toBasisPoints = (percent: number): number => Math.round(percent * 100);
+
 export const termsInput = z.object({
-  priceAdjustmentPercent: field.withDecimals(z.number().min(-50).max(100), 2).nullish(),
+  priceAdjustmentPercent: adjustmentPercent,
   incoterm: z.enum(INCOTERMS).nullish(),
   place: field.label.nullish(),
   paymentDays: field.wholeNumber(0, 365).nullish(),

@@ -10,6 +10,7 @@ import { useInviteForm } from '@/hooks/partners/useInviteForm';
 import { useSideParam } from '@/hooks/partners/useSideParam';
 import { useIsAdmin, useSide } from '@/hooks/session';
 import { useSession } from '@/stores/session';
+import { AdjustmentField } from './AdjustmentField';
 import { InviteeSide } from './InviteeSide';
 import { NotAllowed } from './NotAllowed';
 
@@ -55,6 +56,7 @@ export function InviteScreen() {
         />
       )}
       {skipped.length > 0 && <Notice tone="neutral" title={t('invite.skipped')} message={firstFew(skipped)} />}
+      {field('as').value === 'buyer' && <AdjustmentField control={control} />}
       {mailIsSent ? (
         <IconRow icon="mail" color="secondary" text={t('invite.effect', { days: INVITATION_DAYS })} />
       ) : (

@@ -1,18 +1,27 @@
 import type { OpenInvitation } from '@fruit/domain/partners/invitations';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormDialog } from '@/components/dialogs/FormDialog';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
-import { useInvitationAnswers } from '@/hooks/partners/useInvitations';
+import { useInvitationAnswers, usePricedAcceptance } from '@/hooks/partners/useInvitations';
 import { useMember } from '@/hooks/session';
 import { useOnline } from '@/stores/connection';
 import { formatDate } from '@/utils/dates';
+import { AdjustmentField } from './AdjustmentField';
 import { CompanyCard } from './CompanyCard';
 
-export function ReceivedInvitationCard({ invitation, isLast }: { invitation: OpenInvitation; isLast: boolean }) {
+interface InvitationProps {
+  invitation: OpenInvitation;
+  isLast: boolean;
+}
+
+export function ReceivedInvitationCard({ invitation, isLast }: InvitationProps) {
   const { t } = useTranslation(['partners', 'common']);
   const { email, role } = useMember();
   const { accept, decline } = useInvitationAnswers(invitation, isLast);
+  const [pricing, setPricing] = useState(false);
   const disabled = !useOnline() || accept.isPending || decline.isPending;
   const answers = (
     <>
@@ -47,6 +56,27 @@ export function ReceivedInvitationCard({ invitation, isLast }: { invitation: Ope
       {invitation.email !== email && <IconRow icon="mail" text={t('invitation.sentTo', { email: invitation.email })} />}
       <IconRow icon="schedule" text={t('invitation.until', { date: formatDate(invitation.expiresAt) })} />
       {role !== 'admin' && <IconRow icon="info" text={t('invitation.askAdmin')} />}
+      {role === 'admin' && invitation.as === 'supplier' && (
+        <Button
+          compact
+          variant="text"
+          icon="sell"
+          label={t('invitation.pricesFirst')}
+          disabled={disabled}
+          onPress={() => setPricing(true)}
+        />
+      )}
+      {pricing && <PricesDialog invitation={invitation} isLast={isLast} onClose={() => setPricing(false)} />}
     </CompanyCard>
+  );
+}
+
+function PricesDialog({ invitation, isLast, onClose }: InvitationProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const form = usePricedAcceptance(invitation, isLast);
+  return (
+    <FormDialog title={invitation.company.name} form={form} submitLabel={t('actions.accept')} onClose={onClose}>
+      <AdjustmentField control={form.control} />
+    </FormDialog>
   );
 }

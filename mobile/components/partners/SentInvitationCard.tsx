@@ -11,6 +11,7 @@ import { useIsAdmin } from '@/hooks/session';
 import { useOnline } from '@/stores/connection';
 import type { Tone } from '@/styles/theme';
 import { formatDate } from '@/utils/dates';
+import { formatAdjustment } from './adjustment';
 
 const TONES: Record<SentInvitation['status'], Tone> = {
   pending: 'info',
@@ -26,13 +27,14 @@ export function SentInvitationCard({ invitation }: { invitation: SentInvitation 
   const isAdmin = useIsAdmin();
   const disabled = !useOnline();
   const { resend, revoke } = useSentInvitationActions(invitation);
-  const { email, as, status, sentAt } = invitation;
+  const { email, as, status, sentAt, priceAdjustmentPercent: percent } = invitation;
   return (
     <Card testID="sent-invitation">
       <Row align="flex-start">
         <AppText variant="label" grow style={{ minWidth: 0 }}>
           {email}
         </AppText>
+        {percent ? <Badge tone="accent" icon="sell" label={formatAdjustment(percent)} /> : null}
         <Badge tone={TONES[status]} label={t(`invitation.status.${status}`)} />
       </Row>
       <Row gap="none">

@@ -11,13 +11,12 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/ui/AppText';
-import { IconRow } from '@/components/ui/IconRow';
 import { Row } from '@/components/ui/Stack';
 import { useLinkWith } from '@/hooks/partners/useLinks';
 import { useTermsForm } from '@/hooks/partners/useTermsForm';
 import { useCanAct, useCompany } from '@/hooks/session';
 import { formatWeekday } from '@/utils/dates';
-import { formatMoney } from '@/utils/numbers';
+import { AdjustmentField } from './AdjustmentField';
 import { NotAllowed } from './NotAllowed';
 import { WithLink } from './WithLink';
 
@@ -36,8 +35,8 @@ export function TermsScreen({ customerId }: { customerId: string }) {
 
 function TermsForm({ link }: { link: PartnerLink }) {
   const { t } = useTranslation('partners');
-  const { currency, timeZone } = useCompany();
-  const { control, submit, submitting, message, example, others, copyFrom } = useTermsForm(link);
+  const { timeZone } = useCompany();
+  const { control, submit, submitting, message, others, copyFrom } = useTermsForm(link);
   const incoterms = [
     { value: '', label: t('termsForm.noIncoterm') },
     ...INCOTERMS.map((value) => ({ value, label: value })),
@@ -54,22 +53,7 @@ function TermsForm({ link }: { link: PartnerLink }) {
           onChange={copyFrom}
         />
       )}
-      <NumberField
-        control={control}
-        name="priceAdjustmentPercent"
-        label={t('termsForm.percent')}
-        hint={t('termsForm.percentHint')}
-        signed
-      />
-      {example && (
-        <IconRow
-          icon="sell"
-          text={t('termsForm.example', {
-            list: formatMoney(example.list, currency),
-            price: formatMoney(example.price, currency),
-          })}
-        />
-      )}
+      <AdjustmentField control={control} />
       <Section title={t('termsForm.delivery')} gap="lg">
         <Row gap="md" align="flex-start">
           <SelectField control={control} name="incoterm" label={t('terms.incoterm')} options={incoterms} grow />

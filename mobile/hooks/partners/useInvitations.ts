@@ -1,9 +1,11 @@
 import type { Side } from '@fruit/domain/accounts/roles';
-import type { OpenInvitation, SentInvitation } from '@fruit/domain/partners/invitations';
+import { firstPrices, type OpenInvitation, type SentInvitation } from '@fruit/domain/partners/invitations';
 import { standingOf } from '@fruit/domain/partners/link-status';
+import type { PartnerLink } from '@fruit/domain/partners/links';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
+import { useApiForm } from '@/hooks/useApiForm';
 import { useInvalidateOn } from '@/hooks/useInvalidateOn';
 import {
   acceptInvitation,
@@ -61,17 +63,30 @@ export function useSentInvitationActions({ id, email }: SentInvitation) {
 }
 
 /** Accepting the last invitation leads to the side on which the company was invited. */
-export function useInvitationAnswers({ id, as, company }: OpenInvitation, isLast: boolean) {
+function useWelcome({ as, company }: OpenInvitation, isLast: boolean) {
   const { t } = useTranslation('partners');
+  return (link: PartnerLink) => {
+    rememberLink(link);
+    showToast(t('link.done.active', { name: company.name }));
+    if (isLast) startOverAt(HOME_OF[as]);
+  };
+}
+
+/** Accepts with a percentage, so that the customer never sees the list prices. */
+export const usePricedAcceptance = (invitation: OpenInvitation, isLast: boolean) =>
+  useApiForm({
+    schema: firstPrices,
+    defaultValues: { priceAdjustmentPercent: '' },
+    numbers: ['priceAdjustmentPercent'],
+    submit: (prices) => acceptInvitation(invitation.id, prices),
+    onSuccess: useWelcome(invitation, isLast),
+  });
+
+export function useInvitationAnswers(invitation: OpenInvitation, isLast: boolean) {
+  const { t } = useTranslation('partners');
+  const { id, company } = invitation;
   return {
-    accept: useAction(
-      () => acceptInvitation(id),
-      (link) => {
-        rememberLink(link);
-        showToast(t('link.done.active', { name: company.name }));
-        if (isLast) startOverAt(HOME_OF[as]);
-      },
-    ),
+    accept: useAction(() => acceptInvitation(id), useWelcome(invitation, isLast)),
     decline: useAction(
       () => declineInvitation(id),
       () => {

@@ -14,7 +14,9 @@ export function useInviteForm(firstSide: Side) {
   const { t } = useTranslation('partners');
   const form = useApiForm({
     schema: invitationInput,
-    defaultValues: { emails: '', as: firstSide },
+    defaultValues: { emails: '', as: firstSide, priceAdjustmentPercent: '' },
+    toInput: (values) => (values.as === 'buyer' ? values : { ...values, priceAdjustmentPercent: '' }),
+    numbers: ['priceAdjustmentPercent'],
     submit: (input) => sendInvitations(input),
     onSuccess({ items }) {
       void refreshPartners();

@@ -1,12 +1,10 @@
-import { adjustPrice, fromHundredths } from '@fruit/domain/money';
 import type { PartnerLink } from '@fruit/domain/partners/links';
 import { termsInput } from '@fruit/domain/partners/terms';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiForm } from '@/hooks/useApiForm';
 import { saveTerms } from '@/services/partners';
 import { showToast } from '@/stores/toast';
-import { toInputText, typedNumber } from '@/utils/numbers';
+import { toInputText } from '@/utils/numbers';
 import { goBack } from '@/utils/routes';
 import { rememberLink, useActivePartners } from './useLinks';
 
@@ -19,17 +17,6 @@ const valuesOf = ({ terms, priceAdjustmentPercent }: PartnerLink) => ({
   cutoffTime: terms.cutoffTime ?? '',
   minimumPackages: toInputText(terms.minimumPackages),
 });
-
-const EXAMPLE_HUNDREDTHS = 1000;
-
-function exampleAt(typedPercent: string) {
-  const percent = termsInput.shape.priceAdjustmentPercent.safeParse(typedNumber(typedPercent)).data;
-  if (!percent) return undefined;
-  return {
-    list: fromHundredths(EXAMPLE_HUNDREDTHS),
-    price: fromHundredths(adjustPrice(EXAMPLE_HUNDREDTHS, Math.round(percent * 100))),
-  };
-}
 
 export function useTermsForm(link: PartnerLink) {
   const { t } = useTranslation('partners');
@@ -52,6 +39,5 @@ export function useTermsForm(link: PartnerLink) {
     if (source) form.form.reset(valuesOf(source), { keepDefaultValues: true });
   }
 
-  const example = exampleAt(useWatch({ control: form.control, name: 'priceAdjustmentPercent' }));
-  return { ...form, example, others, copyFrom };
+  return { ...form, others, copyFrom };
 }

@@ -141,6 +141,7 @@ export default {
       supplier: 'Invites you to supply them. They will see your offers and can order.',
       buyer: 'Invites you to buy from them. Their offers will appear on your Market.',
     },
+    pricesFirst: 'Set their prices first',
     sentTo: 'Sent to {{email}}',
     askAdmin: 'An admin of your company can accept it under Partners.',
     notHere:

@@ -143,6 +143,7 @@ export default {
       supplier: 'Le invita a ser su proveedor. Verá sus ofertas y podrá hacer pedidos.',
       buyer: 'Le invita a ser su cliente. Sus ofertas aparecerán en su Mercado.',
     },
+    pricesFirst: 'Fijar antes sus precios',
     sentTo: 'Enviada a {{email}}',
     askAdmin: 'Un administrador de su empresa puede aceptarla en Socios.',
     notHere:

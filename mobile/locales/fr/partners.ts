@@ -144,6 +144,7 @@ export default {
       supplier: 'Vous invite à devenir son fournisseur. Cette entreprise verra vos offres et pourra commander.',
       buyer: 'Vous invite à devenir son client. Ses offres apparaîtront sur votre Marché.',
     },
+    pricesFirst: 'Fixer d’abord ses prix',
     sentTo: 'Envoyée à {{email}}',
     askAdmin: 'Un administrateur de votre entreprise peut l’accepter dans Partenaires.',
     notHere:

@@ -1,13 +1,15 @@
 import { otherSide, SIDES } from '@fruit/domain/accounts/roles';
+import type { FirstPrices } from '@fruit/domain/partners/invitations';
 import type { Actor } from '../platform/callers';
 import type { InvitationRow, LinkRow } from '../platform/database/tables/partners';
 import { conflict, found } from '../platform/refusals';
 import type { Tx } from '../platform/transaction';
 import { emailsOf, sentTo } from './invitation.queries';
 import { announceInvitations } from './inviting';
-import { tellPartner } from './link-changes';
+import { changeLink, tellPartner } from './link-changes';
 import { companyOn } from './link.queries';
 import { activate, openLink } from './links';
+import { adjustmentBy } from './terms';
 
 async function getReceived(tx: Tx, { companyId }: Actor, id: string): Promise<InvitationRow> {
   const invitation = found(await sentTo(tx.db, companyId).selectAll().where('id', '=', id).executeTakeFirst());
@@ -21,34 +23,40 @@ async function answer(
   actor: Actor,
   { id, company_id }: InvitationRow,
   status: 'accepted' | 'declined',
-): Promise<void> {
+): Promise<InvitationRow> {
   const answered = await tx.db
     .updateTable('partner_invitations')
     .set({ status })
     .where('id', '=', id)
     .where('status', '=', 'pending')
-    .returning('id')
+    .returningAll()
     .executeTakeFirst();
   if (!answered) throw conflict('invitation_closed');
   announceInvitations(tx, [company_id, actor.companyId]);
+  return answered;
 }
 
 /** Gives the id of the link, which is now active. */
-export async function acceptInvitation(tx: Tx, actor: Actor, id: string): Promise<string> {
+export async function acceptInvitation(tx: Tx, actor: Actor, id: string, prices?: FirstPrices | null): Promise<string> {
   const invitation = await getReceived(tx, actor, id);
   const { company_id: inviterId, invitee_side: side } = invitation;
   if (inviterId === actor.companyId) throw conflict('own_company');
+  const given = adjustmentBy(side, prices?.priceAdjustmentPercent);
   const [buyerCompanyId, supplierCompanyId] =
     side === 'buyer' ? [actor.companyId, inviterId] : [inviterId, actor.companyId];
   const link = await openLink(tx, { buyerCompanyId, supplierCompanyId });
-  await answer(tx, actor, invitation, 'accepted');
+  const { adjustment_basis_points: invitedAt } = await answer(tx, actor, invitation, 'accepted');
+  // A list of invitations must not reprice a customer who is already linked.
   if (link.status !== 'active') {
     const active = await activate(tx, link, {
       requested_by: invitation.invited_by,
       requested_side: otherSide(side),
       message: null,
+      adjustment_basis_points: given ?? invitedAt ?? link.adjustment_basis_points,
     });
     await tellPartner(tx, active, side, 'invitationAccepted');
+  } else if (given !== null) {
+    await changeLink(tx, link, { adjustment_basis_points: given });
   }
   return link.id;
 }

@@ -13,6 +13,7 @@ export const presentSent = (row: InvitationRow, now: number): SentInvitation => 
   email: row.email,
   as: row.invitee_side,
   status: row.status === 'pending' && !isOpen(row, now) ? 'expired' : row.status,
+  priceAdjustmentPercent: row.adjustment_basis_points === null ? null : row.adjustment_basis_points / 100,
   sentAt: toTimestamp(row.sent_at),
   expiresAt: toTimestamp(row.expires_at),
 });

@@ -1,6 +1,6 @@
 import { idParams } from '@fruit/domain/fields';
 import { pageOf, pageQuery } from '@fruit/domain/paging';
-import { invitationInput, openInvitation, sentInvitation } from '@fruit/domain/partners/invitations';
+import { firstPrices, invitationInput, openInvitation, sentInvitation } from '@fruit/domain/partners/invitations';
 import { partnerLink } from '@fruit/domain/partners/links';
 import type { Api } from '../platform/http/api';
 import { noContent } from '../platform/http/replies';
@@ -47,9 +47,9 @@ export function invitationRoutes(api: Api, services: Services): void {
 
   api.post(
     '/partner-invitations/:id/accept',
-    { config, schema: { params: idParams, response: { 200: partnerLink } } },
-    ({ actor, params }) =>
-      transact(services, async (tx) => readLink(tx.db, actor, await acceptInvitation(tx, actor, params.id))),
+    { config, schema: { params: idParams, body: firstPrices.nullish(), response: { 200: partnerLink } } },
+    ({ actor, params, body }) =>
+      transact(services, async (tx) => readLink(tx.db, actor, await acceptInvitation(tx, actor, params.id, body))),
   );
 
   api.post('/partner-invitations/:id/decline', withoutAnswer, async ({ actor, params }, reply) => {

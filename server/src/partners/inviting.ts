@@ -1,4 +1,4 @@
-import type { Side } from '@fruit/domain/accounts/roles';
+import { otherSide, type Side } from '@fruit/domain/accounts/roles';
 import { DAY_MS } from '@fruit/domain/dates';
 import { INVITATION_DAYS, type InvitationInput, type SentInvitation } from '@fruit/domain/partners/invitations';
 import { notify } from '../activity/notify';
@@ -12,6 +12,7 @@ import type { Tx } from '../platform/transaction';
 import { countApproaches, recordApproaches } from './approaches';
 import { invitationMail } from './invitation-mail';
 import { companiesOf, isOpen, presentSent, sentBy } from './invitation.queries';
+import { adjustmentBy } from './terms';
 
 const MAILS_PER_DAY = 1000;
 const MAILS_PER_ADDRESS_AND_DAY = 3;
@@ -26,12 +27,19 @@ async function spendAllowance(tx: Tx, companyId: string, emails: string[]): Prom
 }
 
 /** Opens, or opens again, one invitation per address, and mails it. The caller holds the company's lock. */
-async function send(tx: Tx, actor: Actor, emails: string[], as: Side): Promise<InvitationRow[]> {
+async function send(
+  tx: Tx,
+  actor: Actor,
+  emails: string[],
+  as: Side,
+  adjustment: number | null,
+): Promise<InvitationRow[]> {
   if (emails.length === 0) return [];
   await spendAllowance(tx, actor.companyId, emails);
   const renewal = {
     status: 'pending',
     invited_by: actor.uid,
+    adjustment_basis_points: adjustment,
     sent_at: tx.now,
     expires_at: tx.now + INVITATION_DAYS * DAY_MS,
   } as const;
@@ -81,9 +89,20 @@ export function announceInvitations(tx: Tx, companyIds: string[]): void {
   for (const id of companyIds) tx.emit([id], 'company:updated', { id });
 }
 
-/** An address whose invitation is still open is not mailed again, so the same list can safely be sent twice. */
-export async function invite(tx: Tx, actor: Actor, { emails, as }: InvitationInput): Promise<SentInvitation[]> {
+/** An open invitation takes a new percentage but is not mailed again, so the same list can safely be sent twice. */
+export async function invite(tx: Tx, actor: Actor, input: InvitationInput): Promise<SentInvitation[]> {
+  const { emails, as } = input;
+  const adjustment = adjustmentBy(otherSide(as), input.priceAdjustmentPercent);
   await lockRow(tx.db, 'companies', actor.companyId);
+  if (adjustment !== null) {
+    await tx.db
+      .updateTable('partner_invitations')
+      .set({ adjustment_basis_points: adjustment })
+      .where('company_id', '=', actor.companyId)
+      .where('invitee_side', '=', as)
+      .where('email', 'in', emails)
+      .execute();
+  }
   const earlier = await sentBy(tx.db, actor.companyId)
     .where('invitee_side', '=', as)
     .where('email', 'in', emails)
@@ -94,6 +113,7 @@ export async function invite(tx: Tx, actor: Actor, { emails, as }: InvitationInp
     actor,
     emails.filter((email) => !open.some((invitation) => invitation.email === email)),
     as,
+    adjustment,
   );
   return [...open, ...sent]
     .sort((a, b) => emails.indexOf(a.email) - emails.indexOf(b.email))
@@ -109,8 +129,8 @@ async function holdUnaccepted(tx: Tx, companyId: string, id: string): Promise<In
 }
 
 export async function resend(tx: Tx, actor: Actor, id: string): Promise<SentInvitation> {
-  const { email, invitee_side } = await holdUnaccepted(tx, actor.companyId, id);
-  const [invitation] = await send(tx, actor, [email], invitee_side);
+  const { email, invitee_side, adjustment_basis_points } = await holdUnaccepted(tx, actor.companyId, id);
+  const [invitation] = await send(tx, actor, [email], invitee_side, adjustment_basis_points);
   return presentSent(found(invitation), tx.now);
 }
 

@@ -1,4 +1,5 @@
-import type { Terms, TermsInput } from '@fruit/domain/partners/terms';
+import type { Side } from '@fruit/domain/accounts/roles';
+import { toBasisPoints, type Terms, type TermsInput } from '@fruit/domain/partners/terms';
 import type { Actor } from '../platform/callers';
 import { toJsonText } from '../platform/json-text';
 import { forbidden } from '../platform/refusals';
@@ -16,12 +17,19 @@ const visibleTerms = (input: TermsInput): Terms => ({
   minimumPackages: input.minimumPackages ?? null,
 });
 
+/** The percentage that a company on this side gave, if any. Only a supplier may give one. */
+export function adjustmentBy(side: Side, percent: number | null | undefined): number | null {
+  if (typeof percent !== 'number') return null;
+  if (side !== 'supplier') throw forbidden();
+  return toBasisPoints(percent);
+}
+
 export async function setTerms(tx: Tx, actor: Actor, id: string, input: TermsInput): Promise<void> {
   const before = await lockOwnLink(tx.db, actor.companyId, id);
   if (before.supplier_company_id !== actor.companyId) throw forbidden();
   const terms = visibleTerms(input);
   const text = toJsonText(terms);
-  const adjustment = { adjustment_basis_points: Math.round((input.priceAdjustmentPercent ?? 0) * 100) };
+  const adjustment = { adjustment_basis_points: toBasisPoints(input.priceAdjustmentPercent ?? 0) };
 
   if (text !== before.terms) {
     const link = await changeLink(tx, before, {

@@ -56,7 +56,7 @@ export const partnerOperations = [
     }),
   ),
   row('DELETE /partner-invitations/:id', BUYER_ADMIN_DELETES, about(sentByBuyer)),
-  row('POST /partner-invitations/:id/accept', BUYER_ADMIN_CHANGES, about(sentToBuyer)),
+  row('POST /partner-invitations/:id/accept', BUYER_ADMIN_CHANGES, about(sentToBuyer, { body: {} })),
   row('POST /partner-invitations/:id/decline', BUYER_ADMIN_DELETES, about(sentToBuyer)),
 
   // Whoever buys or bought from the supplier has a card of its own under the same id.

@@ -12,6 +12,7 @@ import { tenders } from './010-tenders';
 import { supplierCards } from './011-supplier-cards';
 import { lookups } from './012-lookups';
 import { inviteAuthors } from './013-invite-authors';
+import { invitationPrices } from './014-invitation-prices';
 
 /** In the order in which they run. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '011-supplier-cards': supplierCards,
   '012-lookups': lookups,
   '013-invite-authors': inviteAuthors,
+  '014-invitation-prices': invitationPrices,
 };

@@ -30,6 +30,8 @@ export interface InvitationRow {
   email: string;
   invitee_side: Side;
   invited_by: string;
+  /** The inviting supplier's percentage for the link. Null leaves the link's own. */
+  adjustment_basis_points: number | null;
   status: 'pending' | 'accepted' | 'declined' | 'revoked';
   created_at: number;
   sent_at: number;
