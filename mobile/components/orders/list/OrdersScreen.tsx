@@ -1,5 +1,6 @@
 import type { Side } from '@fruit/domain/accounts/roles';
 import { awaits } from '@fruit/domain/orders/history-agenda';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExportButton } from '@/components/documents/ExportButton';
@@ -17,8 +18,10 @@ export function OrdersScreen({ side }: { side: Side }) {
   const open = useOpenOrders(side);
   const { tab } = state.filters;
   const awaitingMe = open.orders?.filter((order) => awaits(side, order)).length;
+  // A new element would draw the header and the tab bar again with every answer of the server.
+  const actions = useMemo(() => <ExportButton filter={state.filters} />, [state.filters]);
   return (
-    <Screen scroll={false} title={t('common:tabs.orders')} actions={<ExportButton filter={state.filters} />}>
+    <Screen scroll={false} title={t('common:tabs.orders')} actions={actions}>
       <View style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
         <Segmented
           label={t('common:tabs.orders')}
