@@ -1,18 +1,22 @@
-import { useLayoutEffect, useRef, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { Ref } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+
+const ROW_IS_GONE = 'index out of bounds';
 
 /**
- * A browser reports a row's size a moment late, and FlashList 2.0 throws if the list has become shorter meanwhile.
- * This cell hands the size to the row that it holds by then, if any.
+ * FlashList 2.0 drops rows' layouts while it renders a shorter list, and throws when the size of such a row is
+ * reported a moment later. That size is of no use any more, so this cell lets it go.
  */
 export function ListCell({ onLayout, ref, style, children }: ViewProps & { ref?: Ref<View> }) {
-  const current = useRef(onLayout);
-  useLayoutEffect(() => {
-    current.current = onLayout;
-    return () => (current.current = undefined);
-  }, [onLayout]);
+  function reportSize(event: LayoutChangeEvent) {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!(error instanceof Error && error.message.startsWith(ROW_IS_GONE))) throw error;
+    }
+  }
   return (
-    <View ref={ref} style={style} onLayout={(event) => current.current?.(event)}>
+    <View ref={ref} style={style} onLayout={reportSize}>
       {children}
     </View>
   );
