@@ -23,13 +23,19 @@ test('an order downloads as a PDF, and the list as CSV and XLSX', async ({ serve
 test('a slow export says how far along it is, and can be stopped', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
   const offer = await publishOffer(supplier, { availablePackages: 1000 });
-  for (let count = 0; count < 300; count++) await placeOrder(buyer, offer, { packages: 1, note: randomBytes(150).toString('hex') });
+  for (let count = 0; count < 300; count++)
+    await placeOrder(buyer, offer, { packages: 1, note: randomBytes(150).toString('hex') });
   const page = await open(buyer, '/buyer/orders');
   await press(page, 'Export');
   await expect(page.getByRole('dialog')).toContainText('Export 300 orders');
   const network = await page.context().newCDPSession(page);
   await network.send('Network.enable');
-  await network.send('Network.emulateNetworkConditions', { offline: false, latency: 0, downloadThroughput: 8000, uploadThroughput: -1 });
+  await network.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: 8000,
+    uploadThroughput: -1,
+  });
   await page.getByRole('button', { name: /^CSV/ }).click();
   await expect(page.getByRole('dialog')).toContainText(/[1-9]\d% downloaded/);
   await press(page, 'Stop');

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { get, set, useForm, type DefaultValues, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError, errorMessage, type FailureCode } from '@/services/api-error';
+import type { Question } from '@/stores/confirm';
 import { withNumbers } from '@/utils/form-input';
 import { issueText } from '@/utils/issues';
 import { useIdempotencyKey } from './useIdempotencyKey';
@@ -22,10 +23,14 @@ interface ApiFormOptions<Values extends FieldValues, Schema extends z.ZodType, R
   fieldOfCode?: Partial<Record<FailureCode, Path<Values>>>;
   /** False where leaving loses nothing worth a question. */
   askBeforeLeaving?: boolean;
+  /** Gives a question of the form's own where leaving is a risk even with nothing typed. */
+  leaveQuestion?: (isSubmitting: boolean) => Question | undefined;
   /** Keeps one key whatever is typed, so that a correction after a lost answer cannot create a second record. */
   createsOnce?: boolean;
   submit: (body: z.output<Schema>, request: { idempotencyKey: string; values: Values }) => Promise<Result>;
   onSuccess?: (result: Result) => void;
+  /** Navigates after a success, unless the user has left meanwhile. */
+  leave?: (result: Result) => void;
   /** Returns true when it has told the user itself. */
   onError?: (error: unknown) => unknown;
 }
@@ -58,7 +63,14 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
   });
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const unsaved = askBeforeLeaving && isDirty;
-  const leaveGuard = useLeaveGuard(unsaved);
+  const question = options.leaveQuestion?.(isSubmitting);
+  const leaveGuard = useLeaveGuard(unsaved || question !== undefined, question);
+
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
 
   useEffect(() => form.watch((_values, { type }) => type === 'change' && setMessage(undefined)).unsubscribe, [form]);
 
@@ -95,6 +107,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
     leaveGuard.release();
     form.reset(values, { keepValues: true });
     options.onSuccess?.(result);
+    if (isOpen.current) options.leave?.(result);
   }
 
   async function submit() {

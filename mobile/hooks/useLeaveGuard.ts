@@ -13,12 +13,12 @@ export const discardQuestion = (): Question => ({
 });
 
 /** Asks before the screen is left while it holds unsaved input. Call `release` just before leaving after a save. */
-export function useLeaveGuard(unsaved: boolean) {
+export function useLeaveGuard(unsaved: boolean, question?: Question) {
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (released.current || (await confirm(discardQuestion()))) navigation.dispatch(data.action);
+    if (released.current || (await confirm(question ?? discardQuestion()))) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

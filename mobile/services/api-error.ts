@@ -54,3 +54,7 @@ export function errorMessage(error: unknown): string {
   if (code === 'idempotency_key_reused') return i18n.t('failures.savedEarlier');
   return code === 'offline' || code === 'timeout' ? i18n.t(`failures.${code}`) : issueText({ code, params }, message);
 }
+
+/** The request may have been carried out all the same. */
+export const leavesOutcomeUnknown = (error: unknown) =>
+  !(error instanceof ApiError) || error.status === 0 || error.status >= 500;

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onSessionEnd } from './session';
 
 export interface Question {
   title: string;
@@ -20,6 +21,8 @@ export function answerQuestion(confirmed: boolean): void {
   useConfirmStore.getState().pending?.resolve(confirmed);
   useConfirmStore.setState({ pending: null });
 }
+
+onSessionEnd(() => answerQuestion(false));
 
 /** Asks from anywhere, hooks included. A question that is still open counts as declined. */
 export function confirm(question: Question): Promise<boolean> {

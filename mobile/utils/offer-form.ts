@@ -68,11 +68,15 @@ export const toOfferInput = (values: OfferValues, status: 'draft' | 'live') => (
   availablePackages: values.availablePackages.trim() || undefined,
 });
 
-/** Only what differs from the offer as the form was filled from it, so that a price edit cannot put sold stock back. */
-export function changedFields(input: OfferInput, opened: OwnOffer): OfferChanges {
+/**
+ * Only what differs from the offer as the form was filled from it, so that a price edit cannot put sold stock back.
+ * `perhapsSaved` is an earlier try whose answer was lost: its fields are sent again, also to undo them.
+ */
+export function changedFields(input: OfferInput, opened: OwnOffer, perhapsSaved: OfferChanges = {}): OfferChanges {
   const { status, ...fields } = input;
   const differs = ([name, value]: [string, unknown]) =>
-    value !== undefined && JSON.stringify(value) !== JSON.stringify(opened[name as keyof OfferFields]);
+    value !== undefined &&
+    (name in perhapsSaved || JSON.stringify(value) !== JSON.stringify(opened[name as keyof OfferFields]));
   const changes: OfferChanges = Object.fromEntries(Object.entries(fields).filter(differs));
   if (changes.availablePackages !== undefined) changes.expectedAvailablePackages = opened.availablePackages;
   if (opened.status === 'draft' && status === 'live') changes.status = 'live';

@@ -45,6 +45,8 @@ interface DataListProps<Item> {
 
 // FlashList would draw the first screen two rows at a time, and lay out the page after each pair.
 const FIRST_SCREENFUL = { initialDrawBatchSize: 10 };
+// Its own default for phones. Given none after 0, it would stay at 0.
+const DRAW_DISTANCE = 250;
 
 /** A list with all its states. It goes in a `<Screen scroll={false}>`. Rows are recycled: keep no state in them. */
 export function DataList<Item>(props: DataListProps<Item>) {
@@ -125,7 +127,7 @@ export function DataList<Item>(props: DataListProps<Item>) {
           </View>
         }
         {...props.listProps}
-        drawDistance={drawsAhead ? props.listProps?.drawDistance : 0}
+        drawDistance={drawsAhead ? (props.listProps?.drawDistance ?? DRAW_DISTANCE) : 0}
       />
       {add && <AddButton {...add} />}
     </View>

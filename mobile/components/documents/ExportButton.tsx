@@ -17,7 +17,12 @@ function ExportDialog({ filter, onClose }: { filter: OrderFilters; onClose: () =
   const { t } = useTranslation('documents');
   const { orders, start, progress, cancel, failure } = useOrderExport(filter, onClose);
   return (
-    <Dialog visible title={orders === undefined ? t('export.title') : t('export.counted', { count: orders })} onClose={onClose} dismissable={!progress}>
+    <Dialog
+      visible
+      title={orders === undefined ? t('export.title') : t('export.counted', { count: orders })}
+      onClose={onClose}
+      dismissable={!progress}
+    >
       <AppText variant="small" color="secondary">
         {t('export.intro')}
       </AppText>

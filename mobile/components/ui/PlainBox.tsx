@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ListCell } from '@/components/data/ListCell';
 import type { PlainBoxProps, PlainButtonProps } from './plain';
 import { Touchable } from './Touchable';
 
@@ -12,4 +13,4 @@ export function PlainButton({ label, hint, expanded, ...props }: PlainButtonProp
 }
 
 /** The cell of a list whose rows change their height only when the list is drawn. */
-export const PlainCell = View;
+export const PlainCell = ListCell;

@@ -44,8 +44,8 @@ export function useCertificateForm() {
     onError: (error) => setMayRetry(error instanceof ApiError && (error.status === 0 || error.status >= 500)),
     onSuccess() {
       showToast(t('form.uploaded'));
-      goBack();
     },
+    leave: goBack,
   });
   const { form } = upload;
 

@@ -22,8 +22,8 @@ export function useCompanyForm() {
     submit: (changes) => changeCompany(id, changes),
     onSuccess: () => {
       showToast(t('profile.saved'));
-      goBack();
     },
+    leave: goBack,
   });
 }
 

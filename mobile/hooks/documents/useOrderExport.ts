@@ -13,7 +13,10 @@ import { orderKeys } from '@/services/live-orders';
 import { getExportSize } from '@/services/orders';
 
 /** The size is an estimate, so the bar waits just short of its end until the file is whole. */
-const towards = (estimate: number, { received }: Progress): Progress => ({ received, total: Math.max(estimate, received / 0.99) });
+const towards = (estimate: number, { received }: Progress): Progress => ({
+  received,
+  total: Math.max(estimate, received / 0.99),
+});
 
 export function useOrderExport(filter: OrderFilters, onDone: () => void) {
   const { t } = useTranslation('documents');
@@ -38,5 +41,11 @@ export function useOrderExport(filter: OrderFilters, onDone: () => void) {
       onDone();
     });
 
-  return { orders: size?.orders, start, progress: progress && size ? towards(size.bytes[chosen], progress) : progress, cancel, failure };
+  return {
+    orders: size?.orders,
+    start,
+    progress: progress && size ? towards(size.bytes[chosen], progress) : progress,
+    cancel,
+    failure,
+  };
 }

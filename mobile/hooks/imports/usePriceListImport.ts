@@ -45,7 +45,6 @@ export function usePriceListImport() {
       }
       void refetchOwnOffers();
       showToast(t('done', { created: result.created, updated: result.updated, unchanged: result.unchanged }));
-      goBack();
     },
   });
 
@@ -61,7 +60,8 @@ export function usePriceListImport() {
       checking.mutate({ file, restock: false });
     },
     setRestock: (restock: boolean) => preview && checking.mutate({ file: preview.file, restock }),
-    apply: () => preview && writing.mutate(preview),
+    // A callback given to `mutate` does not run once the screen has been left.
+    apply: () => preview && writing.mutate(preview, { onSuccess: ({ written }) => written && goBack() }),
   };
 }
 

@@ -1,8 +1,8 @@
-import { offerInput, type OfferInput } from '@fruit/domain/offers/input';
+import { offerInput, type OfferChanges, type OfferInput } from '@fruit/domain/offers/input';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '@/services/api-error';
+import { ApiError, leavesOutcomeUnknown } from '@/services/api-error';
 import { changeOffer, createOffer } from '@/services/own-offers';
 import { showToast } from '@/stores/toast';
 import {
@@ -36,13 +36,17 @@ export function useOfferForm({ offer, original }: OfferFormSource) {
   const [isExpired] = useState(() => offer !== undefined && standingOf(offer, Date.now()) === 'expired');
   /** The offer as the form shows it to have been, against which changes are found. */
   const opened = useRef(offer);
+  const perhapsSaved = useRef<OfferChanges>({});
   const savingAs = useRef<'draft' | 'live'>('live');
 
   function send(input: OfferInput, idempotencyKey: string): Promise<OwnOffer> {
     if (!opened.current) return createOffer(input, idempotencyKey);
-    const changes = changedFields(input, opened.current);
+    const changes = changedFields(input, opened.current, perhapsSaved.current);
     const renews = input.validUntil === undefined || (isExpired && changes.validUntil === undefined);
-    return changeOffer(opened.current.id, renews ? { ...changes, renew: true } : changes);
+    return changeOffer(opened.current.id, renews ? { ...changes, renew: true } : changes).catch((error: unknown) => {
+      if (leavesOutcomeUnknown(error)) Object.assign(perhapsSaved.current, changes);
+      throw error;
+    });
   }
 
   const apiForm = useApiForm({
@@ -58,8 +62,8 @@ export function useOfferForm({ offer, original }: OfferFormSource) {
       rememberOwnOffers([saved]);
       const isNewlyLive = saved.status === 'live' && opened.current?.status !== 'live';
       showToast(t(saved.status === 'draft' ? 'done.draft' : isNewlyLive ? 'done.publish' : 'done.save'));
-      goBack();
     },
+    leave: goBack,
     onError: (error) => {
       // The message tells the new stock, so saving again is a decision taken on it.
       if (!(error instanceof ApiError) || error.code !== 'stock_changed' || !opened.current) return;

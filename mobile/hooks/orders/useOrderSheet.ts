@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/kit/useNow';
 import { useCanAct, useCompany } from '@/hooks/session';
 import { useApiForm } from '@/hooks/useApiForm';
-import { ApiError, failedWith } from '@/services/api-error';
+import { ApiError, failedWith, leavesOutcomeUnknown } from '@/services/api-error';
 import { applyOrder } from '@/services/live-orders';
 import { placeOrder } from '@/services/orders';
 import { useOnline } from '@/stores/connection';
@@ -40,9 +40,6 @@ interface SheetValues {
 }
 
 const UNTOUCHED: SheetValues = { packages: null, deliveryDate: null, reference: '', note: '' };
-
-const leavesOutcomeUnknown = (error: unknown) =>
-  !(error instanceof ApiError) || error.status === 0 || error.status >= 500;
 
 export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrderId }: SheetSource) {
   const { t } = useTranslation('orders');
@@ -92,6 +89,15 @@ export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrder
       },
     numbers: ['packages'],
     fieldOfCode: { quantity_unavailable: 'packages' },
+    leaveQuestion: (isSubmitting) =>
+      isSubmitting || unanswered
+        ? {
+            title: t('sheet.leave.title'),
+            message: t('sheet.leave.message'),
+            confirmLabel: t('sheet.leave.confirm'),
+            cancelLabel: t('sheet.leave.cancel'),
+          }
+        : undefined,
     submit: (input, { idempotencyKey }) =>
       placeOrder(input, idempotencyKey).catch((error: unknown) => {
         if (leavesOutcomeUnknown(error)) setUnanswered(input);
@@ -104,8 +110,8 @@ export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrder
     onSuccess(order) {
       applyOrder(order);
       showToast(t('done.placed', { number: order.number }));
-      router.replace(`/orders/${order.id}`);
     },
+    leave: (order) => router.replace(`/orders/${order.id}`),
   });
 
   const values = form.form.watch();
@@ -116,6 +122,7 @@ export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrder
   const isWhole = packages !== undefined && packages > 0 && Number.isInteger(packages);
   // An order on its way takes its own packages out of the stock that it would be checked against.
   const isSent = unanswered !== undefined || form.submitting;
+  const shownOffer = isSent && hasChanged ? seen : offer;
   const issues = delivery && !isSent ? directOrderIssues({ packages: packages ?? 0, deliveryDate }, delivery) : {};
 
   function findQuantityProblem(): string | undefined {
@@ -132,7 +139,7 @@ export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrder
   const isOrderable = available && isComplete && !hasChanged && !quantityProblem && !dateProblem;
 
   return {
-    offer,
+    offer: shownOffer,
     delivery,
     previous: previous.data,
     change: hasChanged && !isSent ? { seen, acknowledge } : undefined,
@@ -153,7 +160,7 @@ export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrder
       },
     },
     date: { value: deliveryDate, onChange: dateField.onChange, error: dateProblem ?? dateField.error },
-    total: isWhole ? totalOf(packages, offer.pricePerPackage) : undefined,
+    total: isWhole ? totalOf(packages, shownOffer.pricePerPackage) : undefined,
     control: form.control,
     message: form.message,
     submitting: form.submitting,

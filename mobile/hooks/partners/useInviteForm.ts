@@ -21,8 +21,8 @@ export function useInviteForm(firstSide: Side) {
     onSuccess({ items }) {
       void refreshPartners();
       showToast(t('invite.sent', { count: items.length }));
-      router.dismissTo('/partners?tab=invited');
     },
+    leave: () => router.dismissTo('/partners?tab=invited'),
   });
   const text = useDeferredValue(useWatch({ control: form.control, name: 'emails' }));
   return { ...form, pasted: useMemo(() => readAddresses(text), [text]) };

@@ -30,8 +30,8 @@ export function useTermsForm(link: PartnerLink) {
     onSuccess(saved) {
       rememberLink(saved);
       showToast(t('termsForm.saved'));
-      goBack();
     },
+    leave: goBack,
   });
 
   function copyFrom(linkId: string) {

@@ -70,8 +70,8 @@ export function useCardForm(card: SupplierCard) {
     onSuccess({ saved, joinedWith }) {
       rememberCard(saved);
       showToast(joinedWith ? t('savedTogether', { name: joinedWith }) : t('saved'));
-      goBack();
     },
+    leave: goBack,
   });
   const contacts = useFieldArray({ control: form.control, name: 'contacts' });
 

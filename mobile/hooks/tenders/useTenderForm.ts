@@ -43,8 +43,8 @@ export function useTenderForm(start: TenderStart) {
     onSuccess: (tender) => {
       showTender(tender);
       showToast(t(tender.status === 'draft' ? 'draftSaved' : 'launched'));
-      router.dismissTo(`/tenders/${tender.id}`);
     },
+    leave: (tender) => router.dismissTo(`/tenders/${tender.id}`),
   });
 
   function saveAs(status: 'draft' | 'open') {

@@ -189,6 +189,12 @@ export default {
     offline: 'You can order once you are connected again.',
     buyersOnly: 'Only your company’s buyers and admins can order.',
     unanswered: 'The order may have gone through. Confirm again to find out: it will not be placed twice.',
+    leave: {
+      title: 'Leave without an answer?',
+      message: 'The order may have gone through. Look in Orders before you order again.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    },
     priceChanged: 'The price has just changed',
     priceChangedHint: 'It was {{before}} and is now {{after}}. Nothing has been ordered.',
     acceptPrice: 'Continue at the new price',

@@ -191,6 +191,12 @@ export default {
     offline: 'Podrá pedir cuando vuelva la conexión.',
     buyersOnly: 'Solo pueden pedir los compradores y administradores de su empresa.',
     unanswered: 'Puede que el pedido haya llegado. Confirme de nuevo para saberlo: no se hará dos veces.',
+    leave: {
+      title: '¿Salir sin respuesta?',
+      message: 'Puede que el pedido haya llegado. Mire en Pedidos antes de pedir de nuevo.',
+      confirm: 'Salir',
+      cancel: 'Quedarse',
+    },
     priceChanged: 'El precio acaba de cambiar',
     priceChangedHint: 'Pasa de {{before}} a {{after}}. No se ha pedido nada.',
     acceptPrice: 'Seguir con el nuevo precio',

@@ -191,6 +191,12 @@ export default {
     offline: 'Vous pourrez commander une fois la connexion rétablie.',
     buyersOnly: 'Seuls les acheteurs et les administrateurs de votre entreprise peuvent commander.',
     unanswered: 'La commande est peut-être passée. Réessayez pour le savoir\u00a0: elle ne sera pas passée deux fois.',
+    leave: {
+      title: 'Quitter sans réponse\u00a0?',
+      message: 'La commande est peut-être passée. Vérifiez dans Commandes avant de recommander.',
+      confirm: 'Quitter',
+      cancel: 'Rester',
+    },
     priceChanged: 'Le prix vient de changer',
     priceChangedHint: 'Il passe de {{before}} à {{after}}. Rien n’a été commandé.',
     acceptPrice: 'Continuer au nouveau prix',

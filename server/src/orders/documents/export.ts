@@ -44,7 +44,12 @@ export async function orderTable(
 }
 
 /** Writes the first rows in each format, and scales their length up to all the orders. */
-export async function estimateExport(db: Db, companyId: string, filters: OrderFilters, reader: Reader): Promise<ExportSize> {
+export async function estimateExport(
+  db: Db,
+  companyId: string,
+  filters: OrderFilters,
+  reader: Reader,
+): Promise<ExportSize> {
   const orders = await countOrders(db, companyId, filters);
   const sample = await findOrders(db, companyId, filters, { count: SAMPLED_ORDERS });
   async function bytesIn(format: SpreadsheetFormat) {
