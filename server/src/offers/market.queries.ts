@@ -121,10 +121,18 @@ interface OneOffer {
   offerId: string;
 }
 
-const oneOffer = (db: Db, { buyerCompanyId, offerId }: OneOffer) =>
+/** Naming the offer's supplier spares SQLite a walk over all the buyer's links. */
+const visibleOffer = (db: Db, { buyerCompanyId, offerId }: OneOffer) =>
   visibleOffers(db, buyerCompanyId)
-    .select([...LISTED_COLUMNS, ...LENS_COLUMNS, 'link.terms', 'supplier.time_zone'])
-    .where('offers.id', '=', offerId);
+    .where('offers.id', '=', offerId)
+    .where(
+      'link.supplier_company_id',
+      '=',
+      db.selectFrom('offers').select('supplier_company_id').where('id', '=', offerId),
+    );
+
+const oneOffer = (db: Db, params: OneOffer) =>
+  visibleOffer(db, params).select([...LISTED_COLUMNS, ...LENS_COLUMNS, 'link.terms', 'supplier.time_zone']);
 
 const selectOffer = prepare(oneOffer);
 const selectAndHoldOffer = prepare((db, params: OneOffer) =>
@@ -148,13 +156,12 @@ export const holdOfferForBuyer = async (db: Db, buyerCompanyId: string, offerId:
 const MAX_PRICE_POINTS = 400;
 
 /** Newest first. Prices in a currency that the offer no longer has are left out. */
-export const selectPriceHistory = (db: Db, { buyerCompanyId, offerId }: OneOffer) =>
-  visibleOffers(db, buyerCompanyId)
+export const selectPriceHistory = (db: Db, params: OneOffer) =>
+  visibleOffer(db, params)
     .innerJoin('offer_prices as point', (join) =>
       join.onRef('point.offer_id', '=', 'offers.id').onRef('point.currency', '=', 'offers.currency'),
     )
     .select(['point.set_at', 'point.price', 'point.net_weight_grams', 'link.adjustment_basis_points'])
-    .where('offers.id', '=', offerId)
     .orderBy('point.offer_version', 'desc')
     .limit(MAX_PRICE_POINTS)
     .execute();
