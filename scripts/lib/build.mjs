@@ -6,6 +6,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from './expo.mjs';
 import { fingerprint } from './fingerprint.mjs';
 import { announce, CommandFailed, root } from './run.mjs';
+import { addServiceWorker } from './service-worker.mjs';
 
 export const serverEntry = join(root, 'dist/server/main.js');
 
@@ -68,9 +69,11 @@ async function writeCompressedCopies(file) {
 }
 
 export function buildWeb() {
-  return buildIfStale('web', fingerprint([...COMMON_INPUTS, 'mobile'], process.env.API_URL), async (outputDir) => {
+  const inputs = fingerprint([...COMMON_INPUTS, 'mobile', 'scripts/lib/service-worker.mjs'], process.env.API_URL);
+  return buildIfStale('web', inputs, async (outputDir) => {
     announce('Building the web app. This takes about a minute the first time.');
     await exportApp(['web'], outputDir);
+    await addServiceWorker(outputDir, inputs);
     const files = await readdir(outputDir, { recursive: true });
     await Promise.all(
       files.filter((file) => COMPRESSIBLE.test(file)).map((file) => writeCompressedCopies(join(outputDir, file))),

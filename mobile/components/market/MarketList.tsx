@@ -9,6 +9,7 @@ import { useMarketLines } from '@/hooks/market/useMarketLines';
 import { useMarketStatus } from '@/hooks/market/useMarketStatus';
 import { useRowView } from '@/hooks/market/useRowView';
 import { useScrollAnchor } from '@/hooks/market/useScrollAnchor';
+import { useOfflineStart } from '@/hooks/shell/useOfflineStart';
 import type { MarketLine } from '@/stores/market/groups';
 import { FoldRow } from './FoldRow';
 import { GroupHeader } from './GroupHeader';
@@ -29,6 +30,7 @@ export function MarketList() {
   const status = useMarketStatus();
   const { lines, headers, sieve, productName, favourites, handWatchers, toggleFold, marketIsEmpty } = useMarketLines();
   const list = useRef<FlashListRef<MarketLine>>(null);
+  useOfflineStart(!status.isLoading);
 
   const toggle = useCallback(
     async (productId: string, folding: boolean) => {

@@ -9,6 +9,7 @@ import { useAwaitingProposalCount } from '@/hooks/negotiations/useThreads';
 import { useOwnOffers } from '@/hooks/offers/useOwnOffers';
 import { useIncomingOrders } from '@/hooks/orders/useIncomingOrders';
 import { useCompany } from '@/hooks/session';
+import { useOfflineStart } from '@/hooks/shell/useOfflineStart';
 import { useAwaitingTenderCount } from '@/hooks/tenders/useTenders';
 import { HomeTabs } from './HomeTabs';
 import { MyOffers } from './MyOffers';
@@ -17,8 +18,10 @@ import { MyOffers } from './MyOffers';
 export function SupplierHome() {
   const { t } = useTranslation('offers');
   const { list } = useLocalSearchParams<{ list?: string }>();
+  const offers = useOwnOffers().data;
+  useOfflineStart(offers !== undefined);
   const tabs = [
-    { name: 'offers', label: t('home.offers'), count: useOwnOffers().data?.length, content: <MyOffers /> },
+    { name: 'offers', label: t('home.offers'), count: offers?.length, content: <MyOffers /> },
     {
       name: 'orders',
       label: t('home.orders'),
