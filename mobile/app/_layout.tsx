@@ -6,6 +6,7 @@ import { useStartUp } from '@/hooks/shell/useStartUp';
 import { queryClient } from '@/services/query-client';
 import { useNavigationTheme } from '@/styles/navigation';
 import { ThemeContext, useDeviceTheme } from '@/styles/theme';
+import '@/styles/web.css';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
