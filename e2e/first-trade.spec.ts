@@ -61,7 +61,8 @@ test('a first trade, on screen from sign-in to Finished, outlasts a restart', as
   await press(buyer, 'Finish order');
   await expect(visible(buyer, 'order-card')).toHaveCount(0);
 
-  allowConsoleErrors(/WebSocket|ERR_CONNECTION/);
+  // A server that is stopping answers 503 to what is still on its way.
+  allowConsoleErrors(/WebSocket|ERR_CONNECTION|status of 503/);
   await server.stop();
   await server.start();
   await buyer.goto('/buyer/orders');
