@@ -15,6 +15,7 @@ export function ActivityScreen() {
     <Screen title={t('common:tabs.activity')} scroll={false} width="narrow" actions={actions}>
       <DataList
         flush
+        anchored
         query={inbox}
         items={inbox.items}
         keyOf={(item) => item.id}

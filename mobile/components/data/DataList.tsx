@@ -1,11 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl, View } from 'react-native';
 import { AddButton, type AddButtonProps } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAfterPaint } from '@/hooks/kit/useAfterPaint';
+import { useListPlace, type ListPlace } from '@/hooks/kit/useListPlace';
 import { useRefresh } from '@/hooks/kit/useRefresh';
 import { useOnline } from '@/stores/connection';
 import { makeStyles, useIsWide, useTheme } from '@/styles/theme';
@@ -22,7 +23,7 @@ interface ListQuery extends QueryStatus {
   dataUpdatedAt?: number;
 }
 
-interface DataListProps<Item> {
+interface DataListProps<Item> extends ListPlace {
   query: ListQuery;
   items: readonly Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactElement | null;
@@ -39,7 +40,7 @@ interface DataListProps<Item> {
   /** For a screen that shows the offline banner, or a refresh button in its header, by itself. */
   hideBanner?: boolean;
   hideRefreshButton?: boolean;
-  listProps?: Partial<FlashListProps<Item>> & { ref?: Ref<FlashListRef<Item>> };
+  listProps?: Partial<FlashListProps<Item>> & { ref?: RefObject<FlashListRef<Item> | null> };
   testID?: string;
 }
 
@@ -57,6 +58,9 @@ export function DataList<Item>(props: DataListProps<Item>) {
   const online = useOnline();
   const columns = useIsWide() && grid ? 2 : 1;
   const { refreshing, refresh } = useRefresh(query.refetch);
+  const ownList = useRef<FlashListRef<Item>>(null);
+  const list = props.listProps?.ref ?? ownList;
+  const place = useListPlace(list, props);
   const hasRows = items.length > 0;
   const drawsAhead = useAfterPaint(hasRows);
   const failed = Boolean(query.error);
@@ -85,8 +89,8 @@ export function DataList<Item>(props: DataListProps<Item>) {
         }
         contentContainerStyle={flush ? undefined : styles.spaced}
         keyboardShouldPersistTaps="handled"
-        // A record that was just added at the top should be seen, not scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={{ disabled: !place.holdsRows }}
+        onLoad={place.restore}
         onEndReached={failed ? undefined : query.loadMore}
         onEndReachedThreshold={1}
         refreshControl={
@@ -127,6 +131,11 @@ export function DataList<Item>(props: DataListProps<Item>) {
           </View>
         }
         {...props.listProps}
+        ref={list}
+        onScroll={(event) => {
+          place.noteScroll(event.nativeEvent.contentOffset.y);
+          props.listProps?.onScroll?.(event);
+        }}
         drawDistance={drawsAhead ? (props.listProps?.drawDistance ?? DRAW_DISTANCE) : 0}
       />
       {add && <AddButton {...add} />}

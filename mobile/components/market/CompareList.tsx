@@ -15,7 +15,7 @@ import { useLiveOffer } from '@/hooks/market/useLiveOffer';
 import { useMarketStatus } from '@/hooks/market/useMarketStatus';
 import { useProductOffers } from '@/hooks/market/useProductOffers';
 import { useRowView, type RowView } from '@/hooks/market/useRowView';
-import { useScrollAnchor } from '@/hooks/market/useScrollAnchor';
+import { useMarketScroll } from '@/hooks/market/useMarketScroll';
 import { useSieve } from '@/hooks/market/useSieve';
 import { useSteadyMarket } from '@/hooks/market/useSteadyMarket';
 import { exactPricePerKg, percentOver } from '@/stores/market/figures';
@@ -100,6 +100,7 @@ export function CompareList({ productId }: { productId: string }) {
   return (
     <DataList
       flush
+      anchored
       hideBanner
       hideRefreshButton
       testID="compare-list"
@@ -109,7 +110,7 @@ export function CompareList({ productId }: { productId: string }) {
       renderItem={(offer) => <ComparedRow listed={offer} cheapest={cheapest} view={view} />}
       empty={byProduct.has(productId) ? <NoMatch /> : <NothingOnOffer productId={productId} />}
       header={byProduct.has(productId) && header}
-      listProps={useScrollAnchor(handWatchers)}
+      listProps={useMarketScroll(handWatchers)}
     />
   );
 }

@@ -8,8 +8,9 @@ import { PlainCell } from '@/components/ui/PlainBox';
 import { useMarketLines } from '@/hooks/market/useMarketLines';
 import { useMarketStatus } from '@/hooks/market/useMarketStatus';
 import { useRowView } from '@/hooks/market/useRowView';
-import { useScrollAnchor } from '@/hooks/market/useScrollAnchor';
+import { useMarketScroll } from '@/hooks/market/useMarketScroll';
 import { useOfflineStart } from '@/hooks/shell/useOfflineStart';
+import { useMarketFilters } from '@/stores/market/filters';
 import type { MarketLine } from '@/stores/market/groups';
 import { FoldRow } from './FoldRow';
 import { GroupHeader } from './GroupHeader';
@@ -28,6 +29,7 @@ const finder = <MarketFinder />;
 export function MarketList() {
   const view = useRowView();
   const status = useMarketStatus();
+  const supplierId = useMarketFilters(({ filters }) => filters.supplierId);
   const { lines, headers, sieve, productName, favourites, handWatchers, toggleFold, marketIsEmpty } = useMarketLines();
   const list = useRef<FlashListRef<MarketLine>>(null);
   useOfflineStart(!status.isLoading);
@@ -43,7 +45,7 @@ export function MarketList() {
     [toggleFold],
   );
 
-  const scrollProps = useScrollAnchor(handWatchers, headers);
+  const scrollProps = useMarketScroll(handWatchers, headers);
   const renderLine = (line: MarketLine) => {
     if (line.type === 'offer') return <OfferRow listed={line.offer} view={view} />;
     if (line.type === 'group')
@@ -63,9 +65,11 @@ export function MarketList() {
   return (
     <DataList
       flush
+      anchored
       hideBanner
       hideRefreshButton
       testID="market-list"
+      subject={supplierId}
       query={status}
       items={lines}
       keyOf={keyOf}

@@ -74,6 +74,7 @@ export function QuickEdit() {
         hideRefreshButton
         query={state.query}
         items={state.shown}
+        subject={state.search}
         keyOf={({ id }) => id}
         renderItem={(offer) => <GridRow offer={offer} grid={state.grid} focus={focus} />}
         empty={{ icon: 'sell', title: t(`${empty}.title`), message: t(`${empty}.message`) }}

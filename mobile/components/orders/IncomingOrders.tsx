@@ -9,11 +9,12 @@ import { StepDialog } from './StepDialog';
 export function IncomingOrders() {
   const { t } = useTranslation('orders');
   const query = useIncomingOrders();
-  const steps = useOrderSteps();
+  const steps = useOrderSteps(query.items);
   return (
     <>
       <DataList
         grid
+        anchored
         query={query}
         items={query.items}
         keyOf={({ id }) => id}

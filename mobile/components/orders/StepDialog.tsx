@@ -1,5 +1,5 @@
 import type { Order } from '@fruit/domain/orders/schema';
-import { TRANSITIONS } from '@fruit/domain/orders/status';
+import { TRANSITIONS, type OrderStep } from '@fruit/domain/orders/status';
 import { useTranslation } from 'react-i18next';
 import { SummaryStrip } from '@/components/data/SummaryStrip';
 import { FormDialog } from '@/components/dialogs/FormDialog';
@@ -16,7 +16,7 @@ import { goodsName, quantityText } from './order-texts';
 
 interface StepFormProps {
   order: Order;
-  step: NonNullable<OrderSteps['asked']>['step'];
+  step: OrderStep;
   onClose: () => void;
 }
 

@@ -115,6 +115,9 @@ export default {
   step: {
     confirmed: {
       button: 'Confirm',
+      title: 'Confirm order {{number}}?',
+      hint: 'The list moved just before your tap. Check that this is the order you meant.',
+      confirm: 'Confirm order',
     },
     rejected: {
       button: 'Reject',

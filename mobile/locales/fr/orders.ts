@@ -117,6 +117,9 @@ export default {
   step: {
     confirmed: {
       button: 'Confirmer',
+      title: 'Confirmer la commande {{number}}\u00a0?',
+      hint: 'La liste a bougé juste avant votre appui. Vérifiez qu’il s’agit de la bonne commande.',
+      confirm: 'Confirmer la commande',
     },
     rejected: {
       button: 'Refuser',

@@ -12,9 +12,9 @@ import { OrderList } from './OrderList';
 
 export function OpenOrders({ state, open }: { state: OrderFilterState; open: ReturnType<typeof useOpenOrders> }) {
   const { t } = useTranslation('orders');
-  const steps = useOrderSteps();
   const { filters } = state;
   const query = useAgenda(open, filters);
+  const steps = useOrderSteps(useMemo(() => query.groups.flatMap(({ orders }) => orders), [query.groups]));
   const groups = useMemo(
     () =>
       query.groups.map(({ group, orders }) => ({

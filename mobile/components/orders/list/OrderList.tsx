@@ -1,6 +1,5 @@
 import type { Order } from '@fruit/domain/orders/schema';
-import { useEffect, useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
-import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataList } from '@/components/data/DataList';
 import type { EmptyStateProps } from '@/components/data/EmptyState';
@@ -57,11 +56,8 @@ function GroupHeading({ title, subtotals }: Omit<Heading, 'key'>) {
 export function OrderList({ state, query, groups, empty, steps, lead }: OrderListProps) {
   const { t } = useTranslation('orders');
   const columns = useIsWide() ? 2 : 1;
-  const list = useRef<FlashListRef<ListRow>>(null);
   const rows = useMemo(() => groups.flatMap(({ orders, ...heading }): ListRow[] => [heading, ...orders]), [groups]);
   const { side, partnerId, productId } = state.filters;
-
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [partnerId, productId]);
 
   const noMatch: EmptyStateProps = {
     icon: 'search-off',
@@ -72,9 +68,12 @@ export function OrderList({ state, query, groups, empty, steps, lead }: OrderLis
   return (
     <DataList
       grid
+      anchored
+      subject={`${partnerId} ${productId}`}
       query={query}
       items={rows}
-      keyOf={(row) => (isHeading(row) ? row.key : row.id)}
+      // A step moves an order to another group, and the list must not follow it there.
+      keyOf={(row) => (isHeading(row) ? row.key : `${row.id} ${row.status}`)}
       renderItem={(row) =>
         isHeading(row) ? (
           <GroupHeading title={row.title} subtotals={row.subtotals} />
@@ -91,7 +90,6 @@ export function OrderList({ state, query, groups, empty, steps, lead }: OrderLis
       footer={query.partial && <Notice tone="neutral" icon="cloud-off" message={t('partialCopy')} />}
       empty={isNarrowed(state.filters) ? noMatch : empty}
       listProps={{
-        ref: list,
         getItemType: (row) => (isHeading(row) ? 'heading' : 'order'),
         overrideItemLayout: (layout, row) => void (layout.span = isHeading(row) ? columns : 1),
       }}
