@@ -1,18 +1,17 @@
 import type { ServerEventName } from '@fruit/domain/realtime';
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { refetchChanged } from '@/services/query-client';
 import { realtime } from '@/services/realtime';
 
 /** Refetches the queries under these keys whenever the server sends the event. */
 export function useInvalidateOn(event: ServerEventName, ...queryKeys: QueryKey[]): void {
-  const client = useQueryClient();
   const latestKeys = useRef(queryKeys);
   useEffect(() => {
     latestKeys.current = queryKeys;
   });
   useEffect(
-    () =>
-      realtime.on(event, () => latestKeys.current.forEach((queryKey) => void client.invalidateQueries({ queryKey }))),
-    [client, event],
+    () => realtime.on(event, () => latestKeys.current.forEach((queryKey) => void refetchChanged(queryKey))),
+    [event],
   );
 }

@@ -8,7 +8,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { useSession } from '@/stores/session';
 import { getOrder, listOrders } from './orders';
-import { queryClient } from './query-client';
+import { queryClient, refetchChanged } from './query-client';
 import { realtime } from './realtime';
 
 const ALL = ['orders'] as const;
@@ -80,7 +80,7 @@ export function applyOrder(answer: Order): void {
   queryClient.setQueryData(orderKeys.one(order.id), order);
   queryClient.setQueryData<OpenOrders>(orderKeys.open(side), (list) => list && withOrder(list, order));
   for (const load of loadsUnderWay) if (load.side === side) load.missed.push(order);
-  if (!isOpen(order.status)) void queryClient.invalidateQueries({ queryKey: HISTORY });
+  if (!isOpen(order.status)) void refetchChanged(HISTORY);
 }
 
 export async function reloadOrder(id: string): Promise<Order> {
@@ -98,7 +98,7 @@ export function findListedOrder(id: string): Order | undefined {
 }
 
 const changedIds = new Set<string>();
-const reloadAll = () => queryClient.invalidateQueries({ queryKey: ALL });
+const reloadAll = () => refetchChanged(ALL);
 
 const readChanges = debounce(
   () => {

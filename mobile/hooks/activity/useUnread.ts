@@ -6,7 +6,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useInvalidateOn } from '@/hooks/useInvalidateOn';
 import { fetchUnread, markRead } from '@/services/activity';
-import { queryClient } from '@/services/query-client';
+import { refetchChanged } from '@/services/query-client';
 import { useSession } from '@/stores/session';
 
 export const ACTIVITY = ['activity'];
@@ -31,7 +31,7 @@ export const useHasLinkNews = (side: Side, partnerId: string) =>
 
 export async function markAsRead(mark: ReadMark): Promise<void> {
   await markRead(mark);
-  await queryClient.invalidateQueries({ queryKey: ACTIVITY });
+  await refetchChanged(ACTIVITY);
 }
 
 /** Keeps the inbox live, and counts whatever is on screen as read, however the user got there. */

@@ -1,14 +1,14 @@
-import { MAX_PAGE_SIZE } from '@fruit/domain/limits';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchOwnOffer, fetchOwnOffers } from '@/services/own-offers';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refetchChanged } from '@/services/query-client';
 import { realtime } from '@/services/realtime';
 import { mergeOffers } from '@/utils/own-offers';
 
 const queryKey = ['own-offers'];
 const MOST_FETCHED_SINGLY = 5;
+const SHORT_LIST = 50;
 
 const knownOffers = () => queryClient.getQueryData<OwnOffer[]>(queryKey) ?? [];
 
@@ -22,15 +22,7 @@ async function fetchNewest(signal: AbortSignal): Promise<OwnOffer[]> {
   );
 }
 
-/**
- * A fetch that is under way may have missed the change, so another follows it. Cancelling it instead would, on a slow
- * network and a busy morning, let none finish.
- */
-export async function refetchOwnOffers(): Promise<void> {
-  const refetch = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-  if (queryClient.isFetching({ queryKey })) await refetch();
-  await refetch();
-}
+export const refetchOwnOffers = () => refetchChanged(queryKey);
 
 /** Shows the server's answer to a change at once, also when the socket is down. */
 export function rememberOwnOffers(offers: OwnOffer[]): void {
@@ -38,9 +30,9 @@ export function rememberOwnOffers(offers: OwnOffer[]): void {
   if (queryClient.isFetching({ queryKey })) void refetchOwnOffers();
 }
 
-/** An order changes one offer, which is not worth fetching thousands for. */
+/** An order changes one offer, which is not worth fetching hundreds for. */
 function followChange({ ids }: { ids: string[] }): void {
-  if (ids.length > MOST_FETCHED_SINGLY || knownOffers().length <= MAX_PAGE_SIZE) void refetchOwnOffers();
+  if (ids.length > MOST_FETCHED_SINGLY || knownOffers().length <= SHORT_LIST) void refetchOwnOffers();
   else Promise.all(ids.map(fetchOwnOffer)).then(rememberOwnOffers, refetchOwnOffers);
 }
 
