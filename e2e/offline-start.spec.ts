@@ -64,3 +64,31 @@ test('a start takes the server’s page when there is one, and the kept page whe
   await page.goto('/supplier/home');
   await expect(shown(page, 'The next release')).toBeVisible();
 });
+
+test('on a connection that never answers, the copy does not pass for live', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  await publishOffer(supplier);
+  const page = await open(buyer);
+  await keptOnDevice(page, ['market', 'catalog']);
+  await page.route('**/api/**', () => {});
+  await page.routeWebSocket(/socket\.io/, () => {});
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByTestId('offer-price')).toBeVisible();
+  // Stopped well short of any request's time-out.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 4000));
+  await expect(shown(page, LAST_UPDATED)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Order from/ })).toBeDisabled();
+});
+
+test('signing out offline signs the other tabs out too', async ({ server, open }) => {
+  const { buyer } = await linkedPair(server);
+  const page = await open(buyer, '/settings');
+  const other = await page.context().newPage();
+  await other.goto('/buyer/market');
+  await keptOnDevice(other, ['market']);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /Sign out/ }).click();
+  await expect(other).toHaveURL('/sign-in');
+  await expect.poll(() => other.evaluate(() => JSON.stringify(localStorage))).not.toContain(buyer.token);
+});

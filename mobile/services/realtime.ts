@@ -15,10 +15,13 @@ import { serverOrigin } from './server-address';
 
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 15_000;
+/** On a dead connection nothing fails until the time-out, and the offline copy must not pass for live until then. */
+const FIRST_HANDSHAKE_MS = 3000;
 
 const incoming = createSignal<[event: string, payload: unknown]>();
 let socket: Socket | undefined;
 let retry: ReturnType<typeof setTimeout> | undefined;
+let silence: ReturnType<typeof setTimeout> | undefined;
 let failures = 0;
 
 /** socket.io-client gives up after a refused handshake or a disconnect by the server, so all retries are made here. */
@@ -38,6 +41,7 @@ function retryNow(): void {
 }
 
 function disconnect(): void {
+  clearTimeout(silence);
   clearTimeout(retry);
   retry = undefined;
   failures = 0;
@@ -55,8 +59,10 @@ function connect(token: string): void {
     forceNew: true,
     timeout: TIMEOUT_MS,
   });
+  silence = setTimeout(() => setSocketDown(true), FIRST_HANDSHAKE_MS);
   socket.onAny(incoming.emit);
   socket.on('connect', () => {
+    clearTimeout(silence);
     failures = 0;
     setReachable(true);
     setSocketDown(false);

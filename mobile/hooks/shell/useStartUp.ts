@@ -7,6 +7,7 @@ import { showLanguage } from '@/locales/i18n';
 import '@/services/files/kept';
 import '@/services/offline-copy';
 import { watchNetwork } from '@/services/network';
+import { followOtherTabs } from '@/services/other-tabs';
 import { useSession } from '@/stores/session';
 import { fontAssets } from '@/styles/fonts';
 
@@ -14,6 +15,7 @@ void SplashScreen.preventAutoHideAsync();
 
 async function restoreSession(): Promise<void> {
   await useSession.persist.rehydrate();
+  followOtherTabs();
   // Where the texts cannot be fetched, English beats no app.
   await showLanguage(useSession.getState().language).catch(() => undefined);
 }
