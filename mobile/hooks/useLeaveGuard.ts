@@ -19,6 +19,8 @@ export function useLeaveGuard(unsaved: boolean, question?: Question) {
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (released.current || (await confirm(question ?? discardQuestion()))) navigation.dispatch(data.action);
+    // The browser's Back has changed the address by now, and a second one would leave the app.
+    else if (Platform.OS === 'web' && data.action.type === 'RESET') window.history.forward();
   });
 
   useEffect(() => {

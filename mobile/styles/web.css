@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* It only slides an inactive tab under the active one, where the keyboard would still reach its buttons. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

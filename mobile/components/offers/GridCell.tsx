@@ -32,10 +32,11 @@ export function GridCell({ offerId, column, label, current, typed, invalid, focu
   );
 
   // A browser tabs in the page's order, which recycled rows do not keep.
-  function tabToNextRow(event: TextInputKeyPressEvent) {
+  function tabBetweenRows(event: TextInputKeyPressEvent) {
     const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
-    if (key !== 'Tab' || shiftKey || column !== 'availablePackages') return;
-    if (focus.moveDown(offerId, column, 'pricePerPackage')) event.preventDefault();
+    const toColumn = shiftKey ? 'availablePackages' : 'pricePerPackage';
+    if (key !== 'Tab' || column === toColumn) return;
+    if (focus.move(shiftKey ? -1 : 1, offerId, column, toColumn)) event.preventDefault();
   }
 
   return (
@@ -53,8 +54,8 @@ export function GridCell({ offerId, column, label, current, typed, invalid, focu
       // The web knows only this name for `submitBehavior="submit"`.
       blurOnSubmit={false}
       onChangeText={onType}
-      onKeyPress={tabToNextRow}
-      onSubmitEditing={() => focus.moveDown(offerId, column) || Keyboard.dismiss()}
+      onKeyPress={tabBetweenRows}
+      onSubmitEditing={() => focus.move(1, offerId, column) || Keyboard.dismiss()}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       boxStyle={[styles.box, { width: GRID_WIDTHS[column] }, typed !== '' && styles.changedBox]}

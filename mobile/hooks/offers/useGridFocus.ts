@@ -4,7 +4,7 @@ import { useMemo, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import type { GridColumn } from '@/utils/quick-edit';
 
-/** Moves the focus down a column of a virtualized grid, in which the next row may not be drawn yet. */
+/** Moves the focus through a virtualized grid, in which the next row may not be drawn yet. */
 export function useGridFocus() {
   const listRef = useRef<FlashListRef<OwnOffer>>(null);
   const inputs = useRef(new Map<string, TextInput>());
@@ -21,10 +21,10 @@ export function useGridFocus() {
         }
         return () => void (inputs.current.get(cell) === input && inputs.current.delete(cell));
       },
-      /** False on the last row. */
-      moveDown(offerId: string, column: GridColumn, toColumn = column) {
+      /** One row down or up. False where there is none. */
+      move(step: 1 | -1, offerId: string, column: GridColumn, toColumn = column) {
         const rows = listRef.current?.props.data ?? [];
-        const index = rows.findIndex(({ id }) => id === offerId) + 1;
+        const index = rows.findIndex(({ id }) => id === offerId) + step;
         const next = rows[index];
         if (!next) return false;
         const cell = `${next.id} ${toColumn}`;
