@@ -3,7 +3,7 @@ import { ensureInstalled } from './lib/install.mjs';
 import { main, root, runTool } from './lib/run.mjs';
 
 /** @param {string} path */
-const isInApp = (path) => path.startsWith('mobile/');
+const isInApp = (path) => path.split('/')[0] === 'mobile';
 
 await main(async (paths) => {
   await ensureInstalled();

@@ -37,13 +37,13 @@ export const test = base.extend<TestFixtures & { allowedErrors: RegExp[] }, Work
   allowedErrors: ({}, use) => use([...BROWSER_NOTES]),
   allowConsoleErrors: ({ allowedErrors }, use) => use((...patterns) => void allowedErrors.push(...patterns)),
 
-  open: async ({ browser, allowedErrors }, use) => {
+  open: async ({ browser, allowedErrors, serviceWorkers }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
     await use(async (who, path, options) => {
       const { server, token, home } = 'server' in who ? who : { server: who, token: undefined, home: '/' };
-      const context = await browser.newContext(deviceOptions(server.url, token, options));
+      const context = await browser.newContext(deviceOptions(server.url, token, { serviceWorkers, ...options }));
       contexts.push(context);
       context.on('weberror', (failure) => errors.push(String(failure.error().stack)));
       context.on('console', (message) => {
