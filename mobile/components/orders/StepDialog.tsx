@@ -1,3 +1,5 @@
+import { sideOf } from '@fruit/domain/accounts/roles';
+import { partnerIn } from '@fruit/domain/orders/history-rules';
 import type { Order } from '@fruit/domain/orders/schema';
 import { TRANSITIONS, type OrderStep } from '@fruit/domain/orders/status';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +10,12 @@ import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { dotted } from '@/components/market/OfferFacts';
 import { AppText } from '@/components/ui/AppText';
+import { Stack } from '@/components/ui/Stack';
 import type { OrderSteps } from '@/hooks/orders/useOrderSteps';
 import { useStepForm } from '@/hooks/orders/useStepForm';
+import { useCompany } from '@/hooks/session';
 import { useOnline } from '@/stores/connection';
+import { formatDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/numbers';
 import { goodsName, quantityText } from './order-texts';
 
@@ -23,6 +28,7 @@ interface StepFormProps {
 function StepForm({ order, step, onClose }: StepFormProps) {
   const { t } = useTranslation(['orders', 'common']);
   const online = useOnline();
+  const partner = partnerIn(order, sideOf(order, useCompany().id));
   const form = useStepForm(order, step, onClose);
   const { control, isShort, finalTotal } = form;
   const { releasesStock } = TRANSITIONS[step];
@@ -37,7 +43,10 @@ function StepForm({ order, step, onClose }: StepFormProps) {
       disabled={!online}
       onClose={onClose}
     >
-      <AppText variant="label">{dotted(goodsName(order), quantityText(order))}</AppText>
+      <Stack gap="none">
+        <AppText variant="label">{dotted(goodsName(order), quantityText(order))}</AppText>
+        <AppText variant="small">{dotted(partner.name, formatDate(order.deliveryDate, 'weekday'))}</AppText>
+      </Stack>
       <AppText variant="small" color="secondary">
         {t(`step.${step}.hint`)}
       </AppText>

@@ -117,9 +117,9 @@ export default {
   step: {
     confirmed: {
       button: 'Confirmar',
-      title: '¿Confirmar el pedido {{number}}?',
+      title: '¿Confirmar {{number}}?',
       hint: 'La lista se movió justo antes de su toque. Compruebe que es el pedido correcto.',
-      confirm: 'Confirmar el pedido',
+      confirm: 'Confirmar pedido',
     },
     rejected: {
       button: 'Rechazar',

@@ -117,9 +117,9 @@ export default {
   step: {
     confirmed: {
       button: 'Confirmer',
-      title: 'Confirmer la commande {{number}}\u00a0?',
+      title: 'Confirmer {{number}}\u00a0?',
       hint: 'La liste a bougé juste avant votre appui. Vérifiez qu’il s’agit de la bonne commande.',
-      confirm: 'Confirmer la commande',
+      confirm: 'Oui, confirmer',
     },
     rejected: {
       button: 'Refuser',
