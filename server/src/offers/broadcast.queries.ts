@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import { isAmong } from '../platform/database/lists';
 import { prepare } from '../platform/database/prepared';
 import type { Db } from '../platform/database/types';
-import { LENS_COLUMNS, linksWithSupplier, LISTED_COLUMNS } from './market.queries';
+import { LENS_COLUMNS, linksWithSupplier, LISTED_COLUMNS, STATUS_COLUMNS } from './market.queries';
 
 const links = (db: Db) =>
   linksWithSupplier(db).select([...LENS_COLUMNS, 'link.buyer_company_id', 'link.supplier_company_id', 'link.status']);
 const offers = (db: Db) =>
-  db.selectFrom('offers').select([...LISTED_COLUMNS, 'offers.id', 'offers.supplier_company_id']);
+  db.selectFrom('offers').select([...LISTED_COLUMNS, ...STATUS_COLUMNS, 'offers.id', 'offers.supplier_company_id']);
 
 export type Audience = Awaited<ReturnType<typeof selectLink>>;
 export type AnnouncedOffer = Awaited<ReturnType<typeof selectPublishedOffers>>[number];

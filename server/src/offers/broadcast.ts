@@ -52,7 +52,7 @@ export function announceLink(tx: Tx, notice: LinkNotice): void {
 
 function changeFor(offer: AnnouncedOffer, link: Audience, now: number): MarketChange {
   const status = link.status === 'active' ? statusOf(offer, now) : 'deleted';
-  if (status === 'live') return fromJsonText(buyerOfferText(offer, link, now));
+  if (status === 'live') return fromJsonText(buyerOfferText(offer, link, status));
   return { id: offer.id, version: versionFor(offer, link), status };
 }
 

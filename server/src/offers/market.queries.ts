@@ -1,10 +1,12 @@
 import type { MarketQuery, OfferDetail } from '@fruit/domain/offers/schema';
-import { sql, type Compilable, type NotNull, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type NotNull, type SqlBool } from 'kysely';
+import { prepareByColumns, type Select } from '../platform/database/by-columns';
+import { hasLateralJoins } from '../platform/database/engine';
 import { prepare } from '../platform/database/prepared';
-import type { Db } from '../platform/database/types';
+import type { Db, Tables } from '../platform/database/types';
 import { fromJsonText } from '../platform/json-text';
 import { buyerOfferText } from './present';
-import { isLive } from './status';
+import { isLive, statusOf } from './status';
 
 export const LISTED_COLUMNS = [
   'offers.listing',
@@ -12,10 +14,10 @@ export const LISTED_COLUMNS = [
   'offers.price',
   'offers.previous_price',
   'offers.available_packages',
-  'offers.state',
-  'offers.valid_until',
   'offers.version',
 ] as const;
+
+export const STATUS_COLUMNS = ['offers.state', 'offers.valid_until'] as const;
 
 export const LENS_COLUMNS = [
   'link.adjustment_basis_points',
@@ -28,15 +30,6 @@ export const LENS_COLUMNS = [
 export const linksWithSupplier = (db: Db) =>
   db.selectFrom('partner_links as link').innerJoin('companies as supplier', 'supplier.id', 'link.supplier_company_id');
 
-/** Who may see an offer: a buyer with an active link to its supplier, once it is published and until it is deleted. */
-const visibleOffers = (db: Db, buyerCompanyId: string) =>
-  linksWithSupplier(db)
-    // A cross join makes SQLite start from the buyer's links, not from all suppliers' offers of a product.
-    .crossJoin('offers')
-    .whereRef('offers.supplier_company_id', '=', 'link.supplier_company_id')
-    .where('link.buyer_company_id', '=', buyerCompanyId)
-    .where(sql<SqlBool>`link.status = 'active' and offers.state not in ('draft', 'deleted')`);
-
 interface Viewer {
   buyerCompanyId: string;
   now: number;
@@ -44,53 +37,93 @@ interface Viewer {
 
 export type MarketFilters = Pick<MarketQuery, 'origin' | 'supplierId' | 'category'>;
 
-function liveOffers(db: Db, { buyerCompanyId, now }: Viewer, { origin, supplierId, category }: MarketFilters = {}) {
-  let query = visibleOffers(db, buyerCompanyId).where(isLive(now));
-  if (origin) query = query.where('offers.origin', '=', origin);
-  if (supplierId) query = query.where('link.supplier_company_id', '=', supplierId);
-  if (category)
-    query = query.where(
-      'offers.product_id',
-      'in',
-      db.selectFrom('products').select('id').where(sql.ref('category'), '=', category),
-    );
-  return query;
+function activeLinks(db: Db, buyerCompanyId: string, { supplierId }: MarketFilters = {}) {
+  const links = linksWithSupplier(db)
+    .where('link.buyer_company_id', '=', buyerCompanyId)
+    .where('link.status', '=', sql.lit('active'));
+  return supplierId ? links.where('link.supplier_company_id', '=', supplierId) : links;
 }
 
+const isShownByLink = sql<SqlBool>`offers.supplier_company_id = link.supplier_company_id
+  and offers.state not in ('draft', 'deleted')`;
+
+/** Who may see an offer: a buyer with an active link to its supplier, once it is published and until it is deleted. */
+const visibleOffers = (db: Db, buyerCompanyId: string, filters?: MarketFilters) =>
+  // A cross join makes SQLite start from the buyer's links, not from all suppliers' offers of a product.
+  activeLinks(db, buyerCompanyId, filters).crossJoin('offers').where(isShownByLink);
+
+function isListed(now: number, { origin, category }: MarketFilters = {}) {
+  const offer = expressionBuilder<Tables, 'offers'>();
+  const products = offer.selectFrom('products').select('id').where(sql.ref('category'), '=', category);
+  return offer.and([
+    isLive(now),
+    ...(origin ? [offer('offers.origin', '=', origin)] : []),
+    ...(category ? [offer('offers.product_id', 'in', products)] : []),
+  ]);
+}
+
+const liveOffers = (db: Db, { buyerCompanyId, now }: Viewer, filters?: MarketFilters) =>
+  visibleOffers(db, buyerCompanyId, filters).where(isListed(now, filters));
+
 /** Unfiltered reads are the hot ones, and take the prepared form of the same query. */
-function withFilters<Params extends Viewer, Row>(
-  build: (db: Db, params: Params, filters?: MarketFilters) => Compilable<Row>,
+function withFilters<Params extends Viewer, Row extends { listing: string }, Name extends keyof Row & string>(
+  build: (db: Db, params: Params, filters?: MarketFilters) => Select<Row>,
+  values: readonly Name[],
 ) {
-  const unfiltered = prepare<Params, Row>(build);
-  return async (db: Db, params: Params, filters: MarketFilters): Promise<Row[]> =>
+  const unfiltered = prepareByColumns<Params, Row, Name | 'listing'>(build, { line: 'listing', values });
+  return async (db: Db, params: Params, filters: MarketFilters): Promise<Pick<Row, Name | 'listing'>[]> =>
     filters.origin || filters.supplierId || filters.category
       ? (await db.executeQuery(build(db, params, filters).compile())).rows
       : unfiltered(db, params);
 }
 
-/** In the order of the two indexes that it walks, so that a page never sorts the whole market. */
-export const selectMarketPage = withFilters(
-  (db, page: Viewer & { afterSupplierId: string; afterId: string; limit: number }, filters) =>
-    liveOffers(db, page, filters)
-      .select([...LISTED_COLUMNS, ...LENS_COLUMNS])
-      .where('link.supplier_company_id', '>=', page.afterSupplierId)
-      .where(
-        'offers.id',
-        '>',
-        sql<string>`case when link.supplier_company_id = ${page.afterSupplierId} then ${page.afterId} else '' end`,
-      )
+/** What an offer's text is made of, besides its listing. */
+const SHOWN_VALUES = [
+  'goods_tag',
+  'price',
+  'previous_price',
+  'available_packages',
+  'version',
+  'adjustment_basis_points',
+  'incoterm',
+  'terms_version',
+  'link_version',
+  'supplier_name',
+] as const;
+
+type PageWanted = Viewer & { afterSupplierId: string; afterId: string; limit: number };
+
+/** By supplier and id, the order of the two indexes that it walks, so that a page reads no more than it gives. */
+export const selectMarketPage = withFilters((db: Db, page: PageWanted, filters?: MarketFilters) => {
+  const links = activeLinks(db, page.buyerCompanyId, filters)
+    .select(['link.supplier_company_id', ...LENS_COLUMNS])
+    .where('link.supplier_company_id', '>=', page.afterSupplierId)
+    .orderBy('link.supplier_company_id');
+  const eachLink = db.selectFrom(links.as('link')).selectAll('link').limit(page.limit);
+  const afterId = sql`case when link.supplier_company_id = ${page.afterSupplierId} then ${page.afterId} else '' end`;
+  const isOnPage = sql<SqlBool>`${isShownByLink} and ${isListed(page.now, filters)} and offers.id > ${afterId}`;
+  if (!hasLateralJoins(db))
+    return eachLink
+      .crossJoin('offers')
+      .select(LISTED_COLUMNS)
+      .where(isOnPage)
       .orderBy('link.supplier_company_id')
-      .orderBy('offers.id')
-      .limit(page.limit),
-);
+      .orderBy('offers.id');
+  // A lateral join is a nested loop, which keeps the order of both sides. Asked to order the whole, PostgreSQL
+  // would read and sort all the offers of each supplier that it meets.
+  const offers = db.selectFrom('offers').select(LISTED_COLUMNS).where(isOnPage).orderBy('offers.id').limit(page.limit);
+  return eachLink.crossJoinLateral(offers.as('offers')).select(LISTED_COLUMNS);
+}, SHOWN_VALUES);
 
 const COMPARED_COLUMNS = ['offers.id', 'offers.currency', 'offers.net_weight_grams'] as const;
 
-export const selectProductOffers = withFilters((db, product: Viewer & { productId: string }, filters) =>
-  liveOffers(db, product, filters)
-    .select([...LISTED_COLUMNS, ...LENS_COLUMNS, ...COMPARED_COLUMNS])
-    .where('offers.product_id', '=', product.productId)
-    .$narrowType<{ price: NotNull; net_weight_grams: NotNull }>(),
+export const selectProductOffers = withFilters(
+  (db: Db, product: Viewer & { productId: string }, filters?: MarketFilters) =>
+    liveOffers(db, product, filters)
+      .select([...LISTED_COLUMNS, ...LENS_COLUMNS, ...COMPARED_COLUMNS])
+      .where('offers.product_id', '=', product.productId)
+      .$narrowType<{ price: NotNull; net_weight_grams: NotNull }>(),
+  [...SHOWN_VALUES, 'id', 'currency', 'net_weight_grams'],
 );
 
 export const selectCountedOffers = prepare((db, viewer: Viewer) =>
@@ -132,7 +165,13 @@ const visibleOffer = (db: Db, { buyerCompanyId, offerId }: OneOffer) =>
     );
 
 const oneOffer = (db: Db, params: OneOffer) =>
-  visibleOffer(db, params).select([...LISTED_COLUMNS, ...LENS_COLUMNS, 'link.terms', 'supplier.time_zone']);
+  visibleOffer(db, params).select([
+    ...LISTED_COLUMNS,
+    ...STATUS_COLUMNS,
+    ...LENS_COLUMNS,
+    'link.terms',
+    'supplier.time_zone',
+  ]);
 
 const selectOffer = prepare(oneOffer);
 const selectAndHoldOffer = prepare((db, params: OneOffer) =>
@@ -141,7 +180,7 @@ const selectAndHoldOffer = prepare((db, params: OneOffer) =>
 
 const detailOf = ([row]: Awaited<ReturnType<typeof selectOffer>>, now: number): OfferDetail | undefined =>
   row && {
-    ...fromJsonText(buyerOfferText(row, row, now)),
+    ...fromJsonText(buyerOfferText(row, row, statusOf(row, now))),
     terms: fromJsonText(row.terms),
     supplierTimeZone: row.time_zone,
   };

@@ -33,6 +33,38 @@ describe('the market', () => {
     expect((await buyer.get('/offers', { cursor: 'forged' })).status).toBe(422);
   });
 
+  it('pages by supplier and id, however the offers were edited since', async () => {
+    const { buyer, supplier } = await world.pair();
+    const second = await world.company();
+    await world.link(buyer, second);
+    const offers = [];
+    for (let count = 0; count < 24; count++) offers.push(await world.offer(count % 2 ? supplier : second));
+    for (const { id, supplierCompanyId } of offers.slice(4, 16).toReversed()) {
+      const owner = supplierCompanyId === supplier.companyId ? supplier : second;
+      await owner.ok.patch(`/offers/${id}`, { sku: `Z-${id.slice(-8)}` });
+    }
+    const keysOf = (list) => list.map(({ supplierCompanyId, id }) => `${supplierCompanyId} ${id}`);
+
+    for (const limit of [1, 5, 12, 100]) {
+      expect(keysOf(await buyer.all('/offers', { limit }))).toEqual(keysOf(offers).sort());
+      expect(await buyer.all('/offers', { limit, supplierId: second.companyId }).then(keysOf)).toEqual(
+        keysOf(offers).filter((key) => key.startsWith(second.companyId)),
+      );
+    }
+  });
+
+  it('gives names in any script as they were written, in every kind of list', async () => {
+    const [name, variety] = ['Sady "Łódź" \\ é', 'Reinette 🍎 "d’été" \\n'];
+    const [buyer, supplier] = await Promise.all([world.company(), world.company({ name })]);
+    await world.link(buyer, supplier);
+    const { id } = await world.offer(supplier, { variety });
+    const { terms, supplierTimeZone, ...offer } = await buyer.ok.get(`/offers/${id}`);
+
+    expect(offer).toMatchObject({ supplierName: name, variety, previousPricePerPackage: null, incoterm: null });
+    for (const query of [{}, { productId: 'apple' }, { origin: 'FR' }])
+      expect(await buyer.all('/offers', query)).toEqual([offer]);
+  });
+
   it('orders one product by unrounded price per kg, other currencies last', async () => {
     const { buyer, supplier } = await world.pair();
     const pounds = await world.offer(supplier, { pricePerPackage: 1, currency: 'GBP' });

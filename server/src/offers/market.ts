@@ -42,7 +42,7 @@ async function wholeMarket({ db, clock }: Services, actor: Actor, query: MarketQ
   const now = clock.now();
   const [afterSupplierId, afterId] = decodeCursor(query.cursor, marketCursor) ?? ['', ''];
   const page = { buyerCompanyId: actor.companyId, now, afterSupplierId, afterId, limit: query.limit + 1 };
-  const texts = (await selectMarketPage(db, page, query)).map((row) => buyerOfferText(row, row, now));
+  const texts = (await selectMarketPage(db, page, query)).map((row) => buyerOfferText(row, row, 'live'));
   const keyOf = (text: JsonText<Offer>) => {
     const { supplierCompanyId, id } = fromJsonText(text);
     return [supplierCompanyId, id];
@@ -70,7 +70,7 @@ async function oneProduct(
     sorted,
     query.limit,
     ({ key }) => [key.id, key.currency, key.pricePerPackage, key.netWeightKg],
-    ({ row }) => buyerOfferText(row, row, now),
+    ({ row }) => buyerOfferText(row, row, 'live'),
   );
 }
 

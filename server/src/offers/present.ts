@@ -1,10 +1,11 @@
 import { toTimestamp } from '@fruit/domain/dates';
 import { adjustPrice, fromGrams, fromHundredths } from '@fruit/domain/money';
 import type { Offer, OwnOffer } from '@fruit/domain/offers/schema';
+import type { OfferStatus } from '@fruit/domain/offers/status';
 import type { OfferRow } from '../platform/database/tables/offers';
 import type { LinkRow } from '../platform/database/tables/partners';
 import { digestOf } from '../platform/ids';
-import { fromJsonText, type JsonText } from '../platform/json-text';
+import { fromJsonText, toAsciiJsonText, type JsonText } from '../platform/json-text';
 import { isExpired, statusOf } from './status';
 
 type StoredFields = Omit<OfferRow, 'listing' | 'goods_tag'>;
@@ -36,7 +37,7 @@ const listingOf = (row: StoredFields) => ({
 /** Completes a row with the columns that are derived from the others. */
 export const withListing = (row: StoredFields): OfferRow => ({
   ...row,
-  listing: JSON.stringify(listingOf(row)).slice(1, -1),
+  listing: toAsciiJsonText(listingOf(row)).slice(1, -1),
   goods_tag: digestOf(JSON.stringify(goodsOf(row))).slice(0, 8),
 });
 
@@ -57,7 +58,7 @@ export const presentOwnOffer = (row: OfferRow, now: number): OwnOffer =>
 
 export type ListedOffer = Pick<
   OfferRow,
-  'listing' | 'goods_tag' | 'price' | 'previous_price' | 'available_packages' | 'state' | 'valid_until' | 'version'
+  'listing' | 'goods_tag' | 'price' | 'previous_price' | 'available_packages' | 'version'
 >;
 
 /** What makes one buyer's view of a supplier's offers differ from another's. */
@@ -71,15 +72,23 @@ export const buyerPrice = (listPrice: number, lens: Pick<Lens, 'adjustment_basis
 
 export const versionFor = (offer: Pick<OfferRow, 'version'>, lens: Lens): number => offer.version + lens.link_version;
 
+let lastName = { name: '', text: '""' };
+
+/** A page repeats a supplier's name in offer after offer, and escaping it each time would be a tenth of its cost. */
+function nameText(name: string): string {
+  if (name !== lastName.name) lastName = { name, text: toAsciiJsonText(name) };
+  return lastName.text;
+}
+
 /** The only way in which an offer reaches a buyer, be it in a list, an event or an order. Never give it a draft. */
-export function buyerOfferText(offer: ListedOffer, lens: Lens, now: number): JsonText<Offer> {
+export function buyerOfferText(offer: ListedOffer, lens: Lens, status: OfferStatus): JsonText<Offer> {
   if (offer.price === null) throw new Error('An offer without a price was about to reach a buyer');
-  const price = buyerPrice(offer.price, lens);
+  const price = String(buyerPrice(offer.price, lens));
   const previous = offer.previous_price === null ? null : buyerPrice(offer.previous_price, lens);
   return (
     `{${offer.listing},"pricePerPackage":${price},"previousPricePerPackage":${previous},` +
-    `"availablePackages":${offer.available_packages},"status":"${statusOf(offer, now)}",` +
+    `"availablePackages":${offer.available_packages},"status":"${status}",` +
     `"version":${versionFor(offer, lens)},"termsTag":"${offer.goods_tag}.${price}.${lens.terms_version}",` +
-    `"supplierName":${JSON.stringify(lens.supplier_name)},"incoterm":${lens.incoterm ? `"${lens.incoterm}"` : null}}`
+    `"supplierName":${nameText(lens.supplier_name)},"incoterm":${lens.incoterm ? `"${lens.incoterm}"` : null}}`
   );
 }

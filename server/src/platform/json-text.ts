@@ -8,6 +8,12 @@ export type JsonText<Value> = string & { readonly value?: Value };
 
 export const toJsonText = <Value>(value: Value): JsonText<Value> => JSON.stringify(value);
 
+const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** For the parts of a long answer: Node copies ASCII to a socket, but one accent has it encode every character. */
+export const toAsciiJsonText = <Value>(value: Value): JsonText<Value> =>
+  JSON.stringify(value).replace(/[\u0080-\uffff]/g, escaped);
+
 export const fromJsonText = <Value>(text: JsonText<Value>): Value => JSON.parse(text) as Value;
 
 export const pageText = <Item>({ items, nextCursor }: Page<JsonText<Item>>): JsonText<Page<Item>> =>
