@@ -12,7 +12,15 @@ export const serverEntry = join(root, 'dist/server/main.js');
 
 const COMMON_INPUTS = ['domain/src', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs'];
 // Native code, libraries that read their own files, and large ones that are loaded on first use.
-const UNBUNDLED = ['better-sqlite3', 'pdfkit', 'nodemailer', 'file-type', 'read-excel-file', 'i18n-iso-countries'];
+const UNBUNDLED = [
+  'better-sqlite3',
+  'pdfkit',
+  'fontkit',
+  'nodemailer',
+  'file-type',
+  'read-excel-file',
+  'i18n-iso-countries',
+];
 // Fastify loads them only where no other validator and serializer are given.
 const UNUSED = ['@fastify/ajv-compiler', '@fastify/fast-json-stringify-compiler'];
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico)$/;

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { readPdf } from '../../../test/documents';
 import { certificateForm } from '../../../test/files';
 import { useWorld } from '../../../test/world';
@@ -120,6 +120,16 @@ it('keeps detail, PDF and export byte for byte, whatever happens to the offer, t
   world.clock.advance(20 * 86_400_000);
 
   expect(await documents()).toEqual(before);
+});
+
+it('gives the same bytes whatever its fonts have printed before', async () => {
+  const { order } = await finishedOrder();
+  const reader = readerIn('fr', 'Europe/Paris');
+  await orderPdf({ ...order, note: 'Ǻ ﬁ ½ -> ´ ˙ 漢 e\u0301\u00a0' }, reader, world.url);
+  vi.resetModules();
+  const withUnusedFonts = await import('./pdf/order-pdf');
+
+  expect(await orderPdf(order, reader, world.url)).toEqual(await withUnusedFonts.orderPdf(order, reader, world.url));
 });
 
 it('runs the longest notes over several pages and loses no word', async () => {

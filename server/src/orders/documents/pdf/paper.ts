@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { COLORS, STYLES, type TextStyle } from './style';
 
@@ -19,10 +17,6 @@ const PANEL_PADDING = 12;
 /** A heading is never left at the foot of a page without a few lines under it. */
 const HEADING_ROOM = 64;
 
-/** pdfkit's own fonts lack letters such as Ł, ź and Ş. */
-const readFont = (weight: string) =>
-  readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
-
 const printable = (text: string) =>
   text
     .normalize()
@@ -38,11 +32,7 @@ export class Paper {
 
   /** The same content and `date` always give the same bytes. */
   static async open({ title, language, date }: { title: string; language: string; date: Date }): Promise<Paper> {
-    const [{ default: PDFDocument }, regular, bold] = await Promise.all([
-      import('pdfkit'),
-      readFont('400Regular'),
-      readFont('600SemiBold'),
-    ]);
+    const [{ default: PDFDocument }, { regular, bold }] = await Promise.all([import('pdfkit'), import('./fonts')]);
     const info = { Title: title, Creator: 'Fruit Wholesale', CreationDate: date };
     const pdf = new PDFDocument({
       size: 'A4',
