@@ -53,9 +53,12 @@ export const findSkuHolders = (db: Db, companyId: string, keys: string[]) =>
       .where('sku_key', 'in', batch),
   );
 
+// An offer has 27 columns. A longer statement outlives the young generation as it is built, and stays large once prepared.
+const OFFERS_PER_STATEMENT = 100;
+
 export async function storeOffers(db: Db, rows: OfferRow[], prices: OfferPriceRow[]): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}).filter((name) => name !== 'id') as (keyof OfferRow)[];
-  for (const batch of batchesOf(rows)) {
+  for (const batch of batchesOf(rows, OFFERS_PER_STATEMENT)) {
     await db
       .insertInto('offers')
       .values(batch)

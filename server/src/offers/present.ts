@@ -43,18 +43,19 @@ export const withListing = (row: StoredFields): OfferRow => ({
 
 const amountOf = (hundredths: number | null) => (hundredths === null ? null : fromHundredths(hundredths));
 
-// A literal that begins with a spread is several times slower in Node 20, which shows in an import of 10,000 rows.
-export const presentOwnOffer = (row: OfferRow, now: number): OwnOffer =>
-  Object.assign(listingOf(row), {
-    pricePerPackage: amountOf(row.price),
-    previousPricePerPackage: amountOf(row.previous_price),
-    availablePackages: row.available_packages,
-    status: statusOf(row, now),
-    expired: isExpired(row, now),
-    orderedSinceStockSet: row.ordered_since_stock_set,
-    version: row.version,
-    termsTag: `${row.goods_tag}.${row.price}`,
-  });
+// Keep the spread off the first line, and use no Object.assign: in Node 20 the one is several times slower and the
+// other several times larger, which shows in an import of 10,000 rows.
+export const presentOwnOffer = (row: OfferRow, now: number): OwnOffer => ({
+  version: row.version,
+  ...listingOf(row),
+  pricePerPackage: amountOf(row.price),
+  previousPricePerPackage: amountOf(row.previous_price),
+  availablePackages: row.available_packages,
+  status: statusOf(row, now),
+  expired: isExpired(row, now),
+  orderedSinceStockSet: row.ordered_since_stock_set,
+  termsTag: `${row.goods_tag}.${row.price}`,
+});
 
 export type ListedOffer = Pick<
   OfferRow,
