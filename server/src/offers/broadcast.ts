@@ -87,8 +87,12 @@ export function startBroadcasting({ db, clock, log, realtime }: Services): void 
     const watchedIds = [...new Set(links.map((link) => link.supplier_company_id))].flatMap((id) =>
       idsOf(id, 'marketIds'),
     );
-    const offers = groupBy(await selectOffers(db, { ids: watchedIds }), (offer) => offer.supplier_company_id);
-    for (const alike of groupBy(links, viewOf).values()) tell(alike, offers.get(alike[0].supplier_company_id) ?? []);
+    const views = [...groupBy(links, viewOf).values()];
+    // Read batch by batch, so that a long price list is never in memory as a whole.
+    for (const ids of batchesOf(watchedIds, OFFERS_PER_EVENT)) {
+      const offers = groupBy(await selectOffers(db, { ids }), (offer) => offer.supplier_company_id);
+      for (const alike of views) tell(alike, offers.get(alike[0].supplier_company_id) ?? []);
+    }
   }
 
   /** The first change leaves at once, and those that follow closely leave together. */

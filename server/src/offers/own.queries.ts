@@ -3,6 +3,8 @@ import { batchesOf } from '../platform/batches';
 import type { OfferPriceRow, OfferRow } from '../platform/database/tables/offers';
 import type { Db } from '../platform/database/types';
 
+const OFFERS_PER_READ = 1000;
+
 export const selectOwnOffers = (db: Db, companyId: string) =>
   db
     .selectFrom('offers')
@@ -10,6 +12,21 @@ export const selectOwnOffers = (db: Db, companyId: string) =>
     .where('supplier_company_id', '=', companyId)
     .where('state', '!=', 'deleted')
     .orderBy('id');
+
+/** All of a supplier's offers, without the listing: it is half of a row, and only buyers read it. */
+export async function readOwnOffers(db: Db, companyId: string): Promise<OfferRow[]> {
+  const rows: OfferRow[] = [];
+  let page: OfferRow[];
+  do {
+    page = await selectOwnOffers(db, companyId)
+      .where('id', '>', rows.at(-1)?.id ?? '')
+      .limit(OFFERS_PER_READ)
+      .execute();
+    for (const row of page) row.listing = '';
+    rows.push(...page);
+  } while (page.length === OFFERS_PER_READ);
+  return rows;
+}
 
 /** Locks in id order, so that two edits cannot wait for each other. */
 export async function lockOwnOffers(db: Db, companyId: string, ids: string[]): Promise<Map<string, OfferRow>> {
@@ -53,7 +70,7 @@ export const findSkuHolders = (db: Db, companyId: string, keys: string[]) =>
       .where('sku_key', 'in', batch),
   );
 
-// An offer has 27 columns. A longer statement outlives the young generation as it is built, and stays large once prepared.
+// An offer has 27 columns, and a statement for 500 takes megabytes to build and to keep prepared.
 const OFFERS_PER_STATEMENT = 100;
 
 export async function storeOffers(db: Db, rows: OfferRow[], prices: OfferPriceRow[]): Promise<void> {

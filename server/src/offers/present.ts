@@ -43,8 +43,8 @@ export const withListing = (row: StoredFields): OfferRow => ({
 
 const amountOf = (hundredths: number | null) => (hundredths === null ? null : fromHundredths(hundredths));
 
-// Keep the spread off the first line, and use no Object.assign: in Node 20 the one is several times slower and the
-// other several times larger, which shows in an import of 10,000 rows.
+// In Node 20 a literal that begins with a spread is several times slower, and one grown by Object.assign several
+// times larger. Both show in an import of 10,000 rows.
 export const presentOwnOffer = (row: OfferRow, now: number): OwnOffer => ({
   version: row.version,
   ...listingOf(row),

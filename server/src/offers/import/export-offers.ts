@@ -3,9 +3,10 @@ import type { Language, Translated } from '@fruit/domain/languages';
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import { compareKeys, fold } from '@fruit/domain/text';
 import { allProducts } from '../../catalog/queries';
+import { batchesOf, mapPaced } from '../../platform/batches';
 import type { Services } from '../../platform/services';
 import type { Column, Table } from '../../platform/spreadsheets/table';
-import { selectOwnOffers } from '../own.queries';
+import { readOwnOffers } from '../own.queries';
 import { presentOwnOffer } from '../present';
 
 type Line = OwnOffer & { product: string };
@@ -31,7 +32,7 @@ export function priceListTable(lines: Line[], language: Language): Table<Line> {
     kind: KINDS[column] ?? 'text',
     value: (line) => (column === 'organic' ? (line.organic ? yes : no) : line[column]),
   }));
-  return { title, language, columns, pages: [lines] };
+  return { title, language, columns, pages: batchesOf(lines) };
 }
 
 /** An offer without a SKU is listed under its id, by which an import finds it too. */
@@ -41,13 +42,11 @@ export async function exportOffers(
   language: Language,
 ): Promise<Table<Line>> {
   const names = new Map((await allProducts(db)).map((product) => [product.id, product.names[language]]));
-  const lines = (await selectOwnOffers(db, companyId).execute())
-    .map((row) => {
-      const offer = presentOwnOffer(row, clock.now());
-      const line = { ...offer, sku: offer.sku ?? offer.id, product: names.get(offer.productId) ?? '' };
-      return { line, order: fold(`${line.product}\0${line.variety}\0${line.sku}`) };
-    })
-    .sort((a, b) => compareKeys(a.order, b.order))
-    .map(({ line }) => line);
+  const keyed = await mapPaced(await readOwnOffers(db, companyId), (row) => {
+    const offer = presentOwnOffer(row, clock.now());
+    const line = { product: names.get(offer.productId) ?? '', ...offer, sku: offer.sku ?? offer.id };
+    return { line, order: fold(`${line.product}\0${line.variety}\0${line.sku}`) };
+  });
+  const lines = keyed.sort((a, b) => compareKeys(a.order, b.order)).map(({ line }) => line);
   return priceListTable(lines, language);
 }

@@ -1,4 +1,5 @@
 import type { ImportChange, ImportError, ImportOptions, ImportResult } from '@fruit/domain/imports/schema';
+import type { Language } from '@fruit/domain/languages';
 import { allProducts } from '../../catalog/queries';
 import { mapPaced } from '../../platform/batches';
 import type { Actor } from '../../platform/callers';
@@ -9,7 +10,7 @@ import { newId } from '../../platform/ids';
 import { refusal } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/transaction';
-import { selectOwnOffers } from '../own.queries';
+import { readOwnOffers, selectOwnOffers } from '../own.queries';
 import { presentOwnOffer } from '../present';
 import { reviseOffers, saveRevisions } from '../save';
 import { knownColumns } from './headers';
@@ -21,8 +22,10 @@ import { tooManyRows } from './table';
 const isWorthShowing = ({ action, soldSince, statusNote }: ImportChange) =>
   action !== 'unchanged' || soldSince || statusNote;
 
+type Outline = Pick<PriceTable, 'header' | 'ignoredSheets'>;
+
 function report(
-  table: PriceTable,
+  table: Outline,
   plan: Pick<ImportPlan, 'changes' | 'errors' | 'ignoredRows'>,
   written: boolean,
 ): ImportResult {
@@ -42,11 +45,22 @@ function report(
   };
 }
 
-const reportHeader = (table: PriceTable, errors: ImportError[]) =>
+const reportHeader = (table: Outline, errors: ImportError[]) =>
   report(table, { changes: [], errors, ignoredRows: [] }, false);
 
 const versionsOf = (offers: Pick<OfferRow, 'id' | 'version'>[]) =>
   offers.map(({ id, version }) => `${id} ${version}`).join();
+
+/** Gives the file's rows as they were meant, and lets go of its cells. */
+async function readList(db: Db, bytes: Buffer, context: { language: Language; timeZone: string }) {
+  const table = await readPriceTable(bytes);
+  const outline: Outline = { header: table.header, ignoredSheets: table.ignoredSheets };
+  const faults = headerErrors(table.header, context.language);
+  if (faults.length > 0) return { outline, faults, rows: [] };
+  if (table.isTooLong) throw tooManyRows();
+  if (table.rows.length === 0) throw refusal(422, 'import_no_rows');
+  return { outline, faults, rows: await listRows(table, { ...context, products: await allProducts(db) }) };
+}
 
 export async function importOffers(
   services: Services,
@@ -57,21 +71,16 @@ export async function importOffers(
   const { companyId, currency, timeZone } = actor;
   const { dryRun, restock, skipInvalid, language = actor.language } = options;
 
-  const table = await readPriceTable(bytes);
-  const faults = headerErrors(table.header, language);
-  if (faults.length > 0) return reportHeader(table, faults);
-  if (table.isTooLong) throw tooManyRows();
-  if (table.rows.length === 0) throw refusal(422, 'import_no_rows');
-
-  const rows = await listRows(table, { products: await allProducts(services.db), language, timeZone });
+  const { outline, faults, rows } = await readList(services.db, bytes, { language, timeZone });
+  if (faults.length > 0) return reportHeader(outline, faults);
 
   async function workOut(db: Db) {
-    const stored = await selectOwnOffers(db, companyId).execute();
+    const stored = await readOwnOffers(db, companyId);
     const now = services.clock.now();
     const offers = await mapPaced(stored, (row) => presentOwnOffer(row, now));
     const plan = await planImport(rows, {
       offers,
-      columns: knownColumns(table.header),
+      columns: knownColumns(outline.header),
       currency,
       language,
       restock,
@@ -85,7 +94,7 @@ export async function importOffers(
 
   // A transaction holds SQLite's only connection, so the long part comes first, and is redone only if an offer changed.
   const ahead = await workOut(services.db);
-  if (!ahead.revisions) return report(table, ahead.plan, false);
+  if (!ahead.revisions) return report(outline, ahead.plan, false);
   return transact(services, async (tx) => {
     // The company's lock makes a second import see the offers that the first created; the offers' locks keep orders out.
     await lockRow(tx.db, 'companies', companyId);
@@ -96,6 +105,6 @@ export async function importOffers(
       .execute();
     const { plan, revisions } = versionsOf(locked) === versionsOf(ahead.stored) ? ahead : await workOut(tx.db);
     if (revisions) await saveRevisions(tx, actor, revisions);
-    return report(table, plan, revisions !== undefined);
+    return report(outline, plan, revisions !== undefined);
   });
 }
