@@ -58,6 +58,9 @@ export function buildServer() {
         platform: 'node',
         format: 'esm',
         target: 'node20.19',
+        // V8 keeps the source in memory, where comments and indentation take 6 MB. Names stay, for stack traces.
+        minifyWhitespace: true,
+        lineLimit: 200,
         external: [...UNBUNDLED, ...UNUSED],
         // CommonJS libraries call it for Node's own modules.
         banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },

@@ -7,6 +7,8 @@ import type { Database, Tables } from './types';
 
 const MAX_CACHED_STATEMENTS = 500;
 const BUSY_TIMEOUT_MS = 5000;
+// A quarter of the driver's default. The system caches the file too, so reads are no slower.
+const PAGE_CACHE_KB = 4000;
 
 export const sqliteFileIn = (dataDir: string): string => path.join(dataDir, 'fruit-wholesale.sqlite');
 
@@ -54,6 +56,7 @@ export function connectSqlite(dataDir: string | undefined): Database {
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const sqlite = new Sqlite(dataDir ? sqliteFileIn(dataDir) : ':memory:', { timeout: BUSY_TIMEOUT_MS });
   sqlite.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+  sqlite.pragma(`cache_size = -${PAGE_CACHE_KB}`);
 
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string): SqliteStatement => {
