@@ -110,6 +110,22 @@ test('an attached certificate shows on the offer, and stays on its order after t
   await expectDrawn(buying, 'Page 1 / 1');
 });
 
+test('a certificate uploaded from an offer’s form is attached to that offer', async ({ server, open }) => {
+  const supplier = await newSupplier(server);
+  const offer = await publishOffer(supplier);
+  const page = await open(supplier, `/offers/edit/${offer.id}`);
+  for (const title of ['GRASP', 'Residues']) {
+    await press(page, 'Attach a certificate');
+    await chooseFile(page, `${title}.pdf`, samplePdf());
+    await press(page, 'Upload');
+    await expect(page.getByRole('button', { name: `Remove ${title}` })).toBeVisible();
+  }
+  await press(page, 'Save');
+  await expect(shown(page, 'Offer saved')).toBeVisible();
+  const [residues, grasp] = (await supplier.get('/certificates')).items;
+  expect((await supplier.get(`/offers/${offer.id}`)).certificateIds).toEqual([grasp.id, residues.id]);
+});
+
 test('an expired certificate is marked and downloads; downloads open offline', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
   await supplier.post('/certificates', certificateForm({ title: 'Never opened', expiresAt: inDays(0) }));

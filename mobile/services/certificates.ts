@@ -1,4 +1,5 @@
 import type { Certificate, CertificateInput } from '@fruit/domain/certificates/schema';
+import { createSignal } from '@/utils/signal';
 import type { PickedFile } from './files/types';
 import { uploadBody } from './files/upload';
 import { http } from './http';
@@ -15,9 +16,13 @@ export const certificatesQuery = (supplierId: string) => ({
 
 export const getCertificate = (id: string) => http.get<Certificate>(`/certificates/${id}`);
 
+const uploads = createSignal<[Certificate]>();
+export const onCertificateUploaded = uploads.subscribe;
+
 export async function uploadCertificate(input: CertificateInput, file: PickedFile, idempotencyKey: string) {
   const certificate = await http.post<Certificate>('/certificates', uploadBody(file, input), { idempotencyKey });
   refreshLists();
+  uploads.emit(certificate);
   return certificate;
 }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { useCertificates } from '@/hooks/certificates/useCertificates';
+import { useUploadDetour } from '@/hooks/certificates/useUploadDetour';
 import { useCompany } from '@/hooks/session';
 import { formatDate } from '@/utils/dates';
 import { ExpiredBadge } from './ExpiredBadge';
@@ -28,6 +28,7 @@ export function CertificatesField<Values extends FieldValues, Output>(props: Cer
   const query = useCertificates(useCompany().id);
   const [isChoosing, setChoosing] = useState(false);
   const chosenIds: string[] = field.value ?? [];
+  const openUpload = useUploadDetour(({ id }) => field.onChange([...chosenIds, id]));
   const own = query.data ?? [];
   const attached = chosenIds.flatMap((id) => own.find((each) => each.id === id) ?? []);
   // Going by the list also drops the id of a certificate that has since been removed.
@@ -44,7 +45,7 @@ export function CertificatesField<Values extends FieldValues, Output>(props: Cer
 
   function uploadNew() {
     setChoosing(false);
-    router.push('/certificates/new');
+    openUpload();
   }
 
   return (
