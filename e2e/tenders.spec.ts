@@ -92,6 +92,20 @@ test('Acceptance check 7: Tender, two suppliers bid, each sees only its own, and
   await expect(card(buying)).toContainText('Agrumes du Cap, at €10.75/package');
 });
 
+test('each bid shows the Incoterm and payment that its order would take', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server, {
+    incoterm: 'EXW',
+    place: 'Alzira',
+    paymentDays: 30,
+    minimumPackages: 500,
+  });
+  const { id } = await launch(buyer, supplier, HOUR_MS);
+  await supplier.post(`/tenders/${id}/bids`, { pricePerPackage: 11, packages: 100 });
+  const page = await open(buyer, `/tenders/${id}`);
+  await expect(page.getByTestId('bid')).toContainText('EXW Alzira · Pay in 30 days');
+  await expect(page.getByTestId('bid')).not.toContainText('500');
+});
+
 test('Acceptance check 8: Late bid, after the deadline a bid fails with "Tender closed."', async ({ server, open }) => {
   const { buyer, supplier } = await linkedPair(server);
   const page = await open(supplier);
@@ -177,6 +191,25 @@ test('a draft is checked, saved, edited, launched and cancelled', async ({ serve
   await press(page, 'Cancel tender');
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel tender' }).click();
   await expect(status(page)).toHaveText('Cancelled');
+});
+
+test('a draft whose launch got no answer says that it was launched', async ({ server, open, allowConsoleErrors }) => {
+  allowConsoleErrors(/ERR_FAILED/);
+  const { buyer } = await linkedPair(server);
+  const page = await open(buyer, '/tenders/new?productId=orange');
+  await fillTender(page);
+  await press(page, 'Save as draft');
+  await press(page, 'Edit or launch');
+  await page.getByRole('checkbox', { name: 'Frutas del Sur' }).click();
+  await page.route('**/api/tenders/*', async (route) => {
+    if (route.request().method() !== 'PATCH') return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await press(page, 'Launch tender');
+  await expect(shown(page, /^This tender has been launched/)).toBeVisible();
+  await press(page, 'Open the tender');
+  await expect(status(page)).toHaveText('Open');
 });
 
 test('a supplier changes its bid, but not beyond the tender nor offline, and loses sight of it with the link', async ({

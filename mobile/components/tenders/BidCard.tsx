@@ -1,4 +1,5 @@
 import type { Bid, Tender } from '@fruit/domain/tenders/schema';
+import { isAwardable } from '@fruit/domain/tenders/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DealRows } from '@/components/negotiations/DealRows';
@@ -6,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
 import { formatDateTime } from '@/utils/dates';
+import { BidTerms } from './BidTerms';
 
 interface BidCardProps {
   tender: Tender;
@@ -33,6 +35,7 @@ export function BidCard({ tender, bid, action }: BidCardProps) {
       footer={action}
     >
       <DealRows deal={{ ...tender, ...bid }} />
+      {isAwardable(tender.status) && <BidTerms supplierId={bid.supplierCompanyId} />}
       {bid.note !== '' && <IconRow icon="notes" text={bid.note} />}
     </Card>
   );

@@ -19,6 +19,7 @@ import { useTenderForm, type TenderStart } from '@/hooks/tenders/useTenderForm';
 import { useOnline } from '@/stores/connection';
 import { issueText } from '@/utils/issues';
 import { typedNumber } from '@/utils/numbers';
+import { FormerDraftNotice } from './FormerDraftNotice';
 
 /** A new tender, or a draft's edit. */
 export function TenderForm(start: TenderStart) {
@@ -34,7 +35,7 @@ function TenderFields(start: TenderStart) {
   const { currency } = useCompany();
   const online = useOnline();
   const suppliers = useActivePartners('buyer');
-  const { form, control, field, saveAs, savingAs, message } = useTenderForm(start);
+  const { form, control, field, isEditable, saveAs, savingAs, message } = useTenderForm(start);
   const [price, packages, weight, deliveryFrom] = form.watch([
     'targetPrice',
     'packages',
@@ -117,20 +118,26 @@ function TenderFields(start: TenderStart) {
           )}
         </QueryState>
       </Section>
-      <FormActions
-        submitLabel={t('launch')}
-        onSubmit={() => saveAs('open')}
-        busy={savingAs === 'open'}
-        disabled={disabled}
-        error={online ? message : t('common:failures.offline')}
-      />
-      <Button
-        variant="outline"
-        label={t('saveDraft')}
-        busy={savingAs === 'draft'}
-        disabled={disabled}
-        onPress={() => saveAs('draft')}
-      />
+      {start.draft && !isEditable ? (
+        <FormerDraftNotice tender={start.draft} />
+      ) : (
+        <>
+          <FormActions
+            submitLabel={t('launch')}
+            onSubmit={() => saveAs('open')}
+            busy={savingAs === 'open'}
+            disabled={disabled}
+            error={online ? message : t('common:failures.offline')}
+          />
+          <Button
+            variant="outline"
+            label={t('saveDraft')}
+            busy={savingAs === 'draft'}
+            disabled={disabled}
+            onPress={() => saveAs('draft')}
+          />
+        </>
+      )}
     </>
   );
 }

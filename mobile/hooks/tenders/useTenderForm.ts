@@ -7,7 +7,7 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { changeTender, createTender } from '@/services/tenders';
 import { showToast } from '@/stores/toast';
 import { toInputText } from '@/utils/numbers';
-import { showTender } from './tender-cache';
+import { refreshTenders, showTender } from './tender-cache';
 
 export interface TenderStart {
   draft?: Tender;
@@ -32,12 +32,15 @@ export function useTenderForm(start: TenderStart) {
   const { t } = useTranslation('tenders');
   const { timeZone } = useCompany();
   const { draft } = start;
+  // A colleague may launch or cancel the draft meanwhile, and a launch may succeed while its answer is lost.
+  const isEditable = draft === undefined || draft.status === 'draft';
   const { submit, submitting, ...rest } = useApiForm({
     schema: tenderInputAt(() => ({ now: Date.now(), timeZone })),
     defaultValues: startingValues(start),
     numbers: ['packages', 'netWeightKg', 'targetPrice'],
     blankNumber: null,
     createsOnce: true,
+    askBeforeLeaving: isEditable,
     submit: (input, { idempotencyKey }) =>
       draft ? changeTender(draft.id, input) : createTender(input, idempotencyKey),
     onSuccess: (tender) => {
@@ -45,6 +48,7 @@ export function useTenderForm(start: TenderStart) {
       showToast(t(tender.status === 'draft' ? 'draftSaved' : 'launched'));
     },
     leave: (tender) => router.dismissTo(`/tenders/${tender.id}`),
+    onError: refreshTenders,
   });
 
   function saveAs(status: 'draft' | 'open') {
@@ -52,5 +56,5 @@ export function useTenderForm(start: TenderStart) {
     return submit();
   }
 
-  return { ...rest, saveAs, savingAs: submitting ? rest.form.getValues('status') : undefined };
+  return { ...rest, isEditable, saveAs, savingAs: submitting ? rest.form.getValues('status') : undefined };
 }

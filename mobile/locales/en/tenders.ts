@@ -66,6 +66,10 @@ export default {
   saveDraft: 'Save as draft',
   draftSaved: 'Draft saved.',
   draftNotice: 'Suppliers cannot see a draft until you launch it.',
+  formerDraft: {
+    launched: 'This tender has been launched, and can no longer be edited.',
+    cancelled: 'This tender has been cancelled.',
+  },
   editAndLaunch: 'Edit or launch',
   bids: 'Bids',
   noBidsYet: 'No bids yet. They appear here as they arrive.',

@@ -68,6 +68,10 @@ export default {
   saveDraft: 'Guardar como borrador',
   draftSaved: 'Borrador guardado.',
   draftNotice: 'Los proveedores no ven un borrador hasta que lo lance.',
+  formerDraft: {
+    launched: 'Esta licitación ya se ha lanzado y no se puede editar.',
+    cancelled: 'Esta licitación se ha cancelado.',
+  },
   editAndLaunch: 'Editar o lanzar',
   bids: 'Pujas',
   noBidsYet: 'Todavía no hay pujas. Aparecerán aquí según lleguen.',

@@ -68,6 +68,10 @@ export default {
   saveDraft: 'Enregistrer en brouillon',
   draftSaved: 'Brouillon enregistré.',
   draftNotice: 'Les fournisseurs ne voient pas un brouillon avant son lancement.',
+  formerDraft: {
+    launched: 'Cet appel d’offres a été lancé et ne peut plus être modifié.',
+    cancelled: 'Cet appel d’offres a été annulé.',
+  },
   editAndLaunch: 'Modifier ou lancer',
   bids: 'Réponses',
   noBidsYet: 'Aucune réponse pour le moment. Elles s’affichent ici dès leur arrivée.',
