@@ -119,6 +119,23 @@ test('a counter-proposal expires the first, too many packages are refused, and a
   expect((await buyer.get('/orders')).items).toEqual([]);
 });
 
+test('a better price that is being typed warns when the first is accepted behind it', async ({ server, open }) => {
+  const { buyer, supplier, path } = await startThread(server);
+  const [buying, selling] = [await open(buyer, path), await open(supplier, path)];
+  const warning = shown(buying, /This one would be for a second order/);
+  await propose(buying, '10', '20');
+  await expect(buying.getByRole('dialog')).toHaveCount(0);
+  await typeProposal(buying, '10.50', '20');
+  await press(selling, 'Accept');
+  await press(selling, 'Accept and order');
+  await expect(warning).toBeVisible();
+
+  await buying.reload();
+  await expect(buying.getByTestId('proposal')).toContainText('Accepted');
+  await typeProposal(buying, '10.50', '20');
+  await expect(warning).toHaveCount(0);
+});
+
 test('a send whose answer is lost keeps its text, and sending again posts it once', async ({ server, open }) => {
   const { buyer, path } = await startThread(server);
   const page = await open(buyer);

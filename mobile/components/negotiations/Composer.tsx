@@ -12,7 +12,7 @@ import { makeStyles } from '@/styles/theme';
 import { ProposalDialog } from './ProposalDialog';
 
 /** Offline, one can go on typing but not send. */
-export function Composer({ thread, openProposal }: { thread: ThreadDetail; openProposal?: Message }) {
+export function Composer({ thread, lastProposal }: { thread: ThreadDetail; lastProposal?: Message }) {
   const { t } = useTranslation(['negotiations', 'common']);
   const styles = useStyles();
   const online = useOnline();
@@ -51,7 +51,7 @@ export function Composer({ thread, openProposal }: { thread: ThreadDetail; openP
         />
       </Row>
       {isProposing && (
-        <ProposalDialog thread={thread} openProposal={openProposal} onClose={() => setProposing(false)} />
+        <ProposalDialog thread={thread} lastProposal={lastProposal} onClose={() => setProposing(false)} />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { Message, ThreadDetail } from '@fruit/domain/negotiations/schema';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '@/components/dialogs/FormDialog';
 import { MomentField } from '@/components/form/MomentField';
@@ -10,13 +11,16 @@ import { DealPreview } from './DealPreview';
 
 interface ProposalDialogProps {
   thread: ThreadDetail;
-  openProposal?: Message;
+  lastProposal?: Message;
   onClose: () => void;
 }
 
-export function ProposalDialog({ thread, openProposal, onClose }: ProposalDialogProps) {
+export function ProposalDialog({ thread, lastProposal, onClose }: ProposalDialogProps) {
   const { t } = useTranslation(['negotiations', 'common']);
   const online = useOnline();
+  const openProposal = lastProposal?.proposalStatus === 'open' ? lastProposal : undefined;
+  const [seenOrderId] = useState(lastProposal?.orderId);
+  const wasAcceptedMeanwhile = lastProposal?.proposalStatus === 'accepted' && lastProposal.orderId !== seenOrderId;
   const proposal = useProposalForm(thread, openProposal, onClose);
   const { form, control } = proposal;
   const [price, packages] = form.watch(['proposalPrice', 'proposalPackages']);
@@ -29,6 +33,7 @@ export function ProposalDialog({ thread, openProposal, onClose }: ProposalDialog
       disabled={!online}
       onClose={onClose}
     >
+      {wasAcceptedMeanwhile && <Notice tone="warning" message={t('acceptedMeanwhile')} />}
       <NumberField control={control} name="proposalPrice" label={t('pricePerPackage')} suffix={currency} required />
       <NumberField
         control={control}

@@ -27,7 +27,7 @@ export function ThreadScreen({ id }: { id: string }) {
   }
 
   const mayWrite = mayAct && !thread.readOnly;
-  const openProposal = messages.items.find((message) => message.proposalStatus === 'open');
+  const lastProposal = messages.items.find((message) => message.kind === 'proposal');
   return (
     <Screen
       title={thread[`${otherSide(side)}Name`]}
@@ -36,7 +36,7 @@ export function ThreadScreen({ id }: { id: string }) {
       banner={<OfflineBanner updatedAt={messages.dataUpdatedAt} />}
       footer={
         mayWrite ? (
-          <Composer thread={thread} openProposal={openProposal} />
+          <Composer thread={thread} lastProposal={lastProposal} />
         ) : (
           <Notice tone="neutral" icon="lock" message={t(thread.readOnly ? 'readOnly.linkEnded' : 'readOnly.role')} />
         )

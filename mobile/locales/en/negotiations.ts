@@ -28,6 +28,7 @@ export default {
   propose: 'Propose a price',
   sendProposal: 'Send proposal',
   replacesOpen: 'This replaces the open proposal.',
+  acceptedMeanwhile: 'The last proposal has just been accepted. This one would be for a second order.',
   deal: '{{packages}} at {{price}}',
   pricePerPackage: 'Price per package',
   packages: 'Packages',

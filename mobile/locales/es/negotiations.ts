@@ -30,6 +30,7 @@ export default {
   propose: 'Proponer un precio',
   sendProposal: 'Enviar propuesta',
   replacesOpen: 'Sustituye a la propuesta abierta.',
+  acceptedMeanwhile: 'La última propuesta acaba de ser aceptada. Esta sería para un segundo pedido.',
   deal: '{{packages}} a {{price}}',
   pricePerPackage: 'Precio por caja',
   packages: 'Cajas',

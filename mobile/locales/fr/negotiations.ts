@@ -30,6 +30,7 @@ export default {
   propose: 'Proposer un prix',
   sendProposal: 'Envoyer la proposition',
   replacesOpen: 'Elle remplace la proposition ouverte.',
+  acceptedMeanwhile: 'La dernière proposition vient d’être acceptée. Celle-ci porterait sur une seconde commande.',
   deal: '{{packages}} à {{price}}',
   pricePerPackage: 'Prix par colis',
   packages: 'Colis',
