@@ -206,6 +206,13 @@ test('quick edit shows each refusal beside its row and loses nothing typed', asy
   ]);
 });
 
+test('quick edit tells two lots of the same goods apart by their SKU', async ({ server, open }) => {
+  const supplier = await newSupplier(server);
+  for (const sku of ['LOT-A', 'LOT-B']) await publishOffer(supplier, { sku });
+  const page = await open(supplier, '/offers/quick-edit');
+  await expect(page.getByTestId('grid-row')).toContainText(['LOT-A', 'LOT-B']);
+});
+
 test('quick edit asks before saving a slipped decimal mark', async ({ server, open }) => {
   const supplier = await newSupplier(server);
   const offer = await publishOffer(supplier);

@@ -28,7 +28,7 @@ export function HomeTabs<Name extends string>({ tabs, current, onChange }: HomeT
             aria-label={count === undefined ? label : `${label}, ${formatNumber(count)}`}
             aria-selected={selected}
             onPress={() => onChange(name)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[styles.tab, label.includes(' ') ? styles.wrapping : styles.oneWord, selected && styles.selected]}
           >
             <View style={[styles.count, urgent && styles.urgent]}>
               <AppText variant="strong" weight="bold" color={urgent ? 'onAccent' : color} figures>
@@ -48,7 +48,6 @@ export function HomeTabs<Name extends string>({ tabs, current, onChange }: HomeT
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   tabs: { flexDirection: 'row', paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: colors.border },
   tab: {
-    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingTop: space.sm,
@@ -57,6 +56,8 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
+  wrapping: { flex: 1 },
+  oneWord: { minWidth: '25%' },
   selected: { borderColor: colors.accent },
   count: { paddingHorizontal: space.sm, borderRadius: radius.round },
   urgent: { backgroundColor: colors.accent },

@@ -60,7 +60,7 @@ export function OwnOfferRow({ offer, now, selected, onPress, onMore }: OwnOfferR
                 {titleOf(offer)}
               </AppText>
               <AppText variant="caption" color="secondary" numberOfLines={2}>
-                {[detailsOf(offer), offer.sku].filter(Boolean).join(' · ')}
+                {detailsOf(offer)}
               </AppText>
             </Stack>
             {price !== null && (

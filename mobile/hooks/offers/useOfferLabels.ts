@@ -17,6 +17,7 @@ export function useOfferLabels() {
         [offer.packaging, offer.netWeightKg && formatWeight(offer.netWeightKg)].filter(Boolean).join(' '),
         offer.qualityClass && t('classNamed', { name: offer.qualityClass }),
         offer.organic && t('form.organic'),
+        offer.sku,
       ]
         .filter(Boolean)
         .join(' · '),
