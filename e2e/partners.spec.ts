@@ -211,6 +211,37 @@ test('terms reach the buyer at once, and the percentage only as prices', async (
   await expect(offerRows(seen)).toContainText([/1\.14/]);
 });
 
+test('saving terms keeps the percentage that a colleague set while the form was open', async ({ server, open }) => {
+  const terms = { priceAdjustmentPercent: -5, incoterm: 'DAP', place: 'Rungis', paymentDays: 30, minimumPackages: 10 };
+  const { buyer, supplier, link } = await linkedPair(server, terms);
+  const page = await open(supplier, `/partners/terms/${buyer.company.id}`);
+  await fill(page, { 'Days to pay': '45', 'Minimum order (packages)': '' });
+  await field(page, 'Incoterm').selectOption('');
+  await supplier.put(`/partner-links/${link.id}/terms`, { ...terms, priceAdjustmentPercent: 8 });
+  await press(page, 'Save');
+  await expect(shown(page, 'Terms saved.')).toBeVisible();
+  expect(await supplier.get(`/partner-links/${link.id}`)).toMatchObject({
+    priceAdjustmentPercent: 8,
+    terms: { incoterm: null, place: 'Rungis', paymentDays: 45, minimumPackages: null },
+  });
+});
+
+test('a percentage that was saved without an answer can be put back', async ({ server, open, allowConsoleErrors }) => {
+  allowConsoleErrors(/status of 504 /);
+  const { buyer, supplier, link } = await linkedPair(server, { priceAdjustmentPercent: -5 });
+  const percentage = async () => (await supplier.get(`/partner-links/${link.id}`)).priceAdjustmentPercent;
+  const page = await open(supplier, `/partners/terms/${buyer.company.id}`);
+  await page.route('**/terms', (route) => route.fetch().then(() => route.fulfill({ status: 504 })), { times: 1 });
+  await fill(page, { 'Change to your list prices (%)': '-50' });
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await percentage()).toBe(-50);
+  await fill(page, { 'Change to your list prices (%)': '-5' });
+  await press(page, 'Save');
+  await expect(shown(page, 'Terms saved.')).toBeVisible();
+  expect(await percentage()).toBe(-5);
+});
+
 test('a partner’s page adds up the trade, and leads to that partner’s offers and orders alone', async ({
   server,
   open,

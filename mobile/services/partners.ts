@@ -16,7 +16,8 @@ export const requestLink = (request: LinkRequest) => http.post<PartnerLink>('/pa
 export const setLinkStatus = (id: string, status: LinkStatus) =>
   http.patch<PartnerLink>(`/partner-links/${id}/status`, { status });
 
-export const saveTerms = (id: string, terms: TermsInput) => http.put<PartnerLink>(`/partner-links/${id}/terms`, terms);
+export const changeTerms = (id: string, changes: TermsInput) =>
+  http.patch<PartnerLink>(`/partner-links/${id}/terms`, changes);
 
 export async function fetchTradeWith(linkId: string, side: Side, partnerId: string) {
   const [figures, { totals }] = await Promise.all([

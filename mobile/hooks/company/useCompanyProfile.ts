@@ -1,9 +1,9 @@
 import { companyChanges } from '@fruit/domain/accounts/company';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompany } from '@/hooks/session';
 import { useAction } from '@/hooks/useAction';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useEditedFields } from '@/hooks/useEditedFields';
 import { changeCompany, closeCompany } from '@/services/companies';
 import { confirm } from '@/stores/confirm';
 import { showToast } from '@/stores/toast';
@@ -12,13 +12,20 @@ import { goBack } from '@/utils/routes';
 export function useCompanyForm() {
   const { t } = useTranslation('company');
   const { id, name, type, country, city, address, vatNumber, preferredUnit, timeZone } = useCompany();
-  const [opened] = useState({ name, type, country, city, address, vatNumber, preferredUnit, timeZone });
+  const { opened, pickEdited } = useEditedFields({
+    name,
+    type,
+    country,
+    city,
+    address,
+    vatNumber,
+    preferredUnit,
+    timeZone,
+  });
   return useApiForm({
     schema: companyChanges,
     defaultValues: opened,
-    // Only what was edited is sent, so that another admin's change to the rest stays.
-    toInput: (values) =>
-      Object.fromEntries(Object.entries(values).filter(([key, value]) => value !== opened[key as keyof typeof opened])),
+    toInput: pickEdited,
     submit: (changes) => changeCompany(id, changes),
     onSuccess: () => {
       showToast(t('profile.saved'));

@@ -2,7 +2,8 @@ import type { PartnerLink } from '@fruit/domain/partners/links';
 import { termsInput } from '@fruit/domain/partners/terms';
 import { useTranslation } from 'react-i18next';
 import { useApiForm } from '@/hooks/useApiForm';
-import { saveTerms } from '@/services/partners';
+import { useEditedFields } from '@/hooks/useEditedFields';
+import { changeTerms } from '@/services/partners';
 import { showToast } from '@/stores/toast';
 import { toInputText } from '@/utils/numbers';
 import { goBack } from '@/utils/routes';
@@ -18,15 +19,20 @@ const valuesOf = ({ terms, priceAdjustmentPercent }: PartnerLink) => ({
   minimumPackages: toInputText(terms.minimumPackages),
 });
 
+const blanksAsNull = (values: Record<string, unknown>) =>
+  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, value === '' ? null : value]));
+
 export function useTermsForm(link: PartnerLink) {
   const { t } = useTranslation('partners');
   const others = useActivePartners('supplier').data?.filter(({ id }) => id !== link.id) ?? [];
+  const { opened, pickEdited } = useEditedFields(valuesOf(link));
   const form = useApiForm({
     schema: termsInput,
-    defaultValues: valuesOf(link),
-    toInput: (values) => ({ ...values, incoterm: values.incoterm || null, cutoffTime: values.cutoffTime || null }),
+    defaultValues: opened,
+    toInput: (values) => blanksAsNull(pickEdited(values)),
     numbers: ['priceAdjustmentPercent', 'paymentDays', 'minimumPackages'],
-    submit: (terms) => saveTerms(link.id, terms),
+    blankNumber: null,
+    submit: (changes) => changeTerms(link.id, changes),
     onSuccess(saved) {
       rememberLink(saved);
       showToast(t('termsForm.saved'));

@@ -9,7 +9,7 @@ import { transact } from '../platform/transaction';
 import { readFigures } from './figures.queries';
 import { listLinks, readLink } from './link.queries';
 import { requestLink, setLinkStatus } from './links';
-import { setTerms } from './terms';
+import { changeTerms, replaceTerms } from './terms';
 
 export function linkRoutes(api: Api, services: Services): void {
   const oneLink = { params: idParams, response: { 200: partnerLink } };
@@ -48,13 +48,19 @@ export function linkRoutes(api: Api, services: Services): void {
       }),
   );
 
-  api.put(
-    '/partner-links/:id/terms',
-    { config: { access: 'supplier' }, schema: { ...oneLink, body: termsInput } },
-    ({ actor, params, body }) =>
-      transact(services, async (tx) => {
-        await setTerms(tx, actor, params.id, body);
-        return readLink(tx.db, actor, params.id);
-      }),
+  const settingTerms = { config: { access: 'supplier' }, schema: { ...oneLink, body: termsInput } } as const;
+
+  api.put('/partner-links/:id/terms', settingTerms, ({ actor, params, body }) =>
+    transact(services, async (tx) => {
+      await replaceTerms(tx, actor, params.id, body);
+      return readLink(tx.db, actor, params.id);
+    }),
+  );
+
+  api.patch('/partner-links/:id/terms', settingTerms, ({ actor, params, body }) =>
+    transact(services, async (tx) => {
+      await changeTerms(tx, actor, params.id, body);
+      return readLink(tx.db, actor, params.id);
+    }),
   );
 }

@@ -194,6 +194,22 @@ describe('terms', () => {
     expect(await versions(link)).toEqual({ version: before.version + 3, terms_version: before.terms_version + 2 });
   });
 
+  it('can be changed in part, by two colleagues at once', async () => {
+    const { supplier, link } = await world.pair({ ...TERMS, priceAdjustmentPercent: -5 });
+    const seller = await world.colleague(supplier, 'supplier');
+    const path = `/partner-links/${link.id}/terms`;
+    await Promise.all([
+      supplier.ok.patch(path, { priceAdjustmentPercent: 8 }),
+      seller.ok.patch(path, { paymentDays: 45, cutoffTime: null }),
+    ]);
+    const terms = { ...TERMS, paymentDays: 45, cutoffTime: null };
+    expect(await supplier.ok.get(`/partner-links/${link.id}`)).toMatchObject({ terms, priceAdjustmentPercent: 8 });
+    expect(await seller.ok.patch(path, { priceAdjustmentPercent: null })).toMatchObject({
+      terms,
+      priceAdjustmentPercent: 0,
+    });
+  });
+
   it('names each bad field and changes nothing', async () => {
     const { supplier, link } = await world.pair(TERMS);
     const { status, body } = await supplier.put(`/partner-links/${link.id}/terms`, {

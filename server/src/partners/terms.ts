@@ -1,7 +1,8 @@
 import type { Side } from '@fruit/domain/accounts/roles';
+import { NO_TERMS } from '@fruit/domain/partners/delivery';
 import { toBasisPoints, type Terms, type TermsInput } from '@fruit/domain/partners/terms';
 import type { Actor } from '../platform/callers';
-import { toJsonText } from '../platform/json-text';
+import { fromJsonText, toJsonText } from '../platform/json-text';
 import { forbidden } from '../platform/refusals';
 import type { Tx } from '../platform/transaction';
 import { changeLink, tellPartner } from './link-changes';
@@ -24,12 +25,16 @@ export function adjustmentBy(side: Side, percent: number | null | undefined): nu
   return toBasisPoints(percent);
 }
 
-export async function setTerms(tx: Tx, actor: Actor, id: string, input: TermsInput): Promise<void> {
+/** An absent term stays as it is, and null removes one. */
+export async function changeTerms(tx: Tx, actor: Actor, id: string, changes: TermsInput): Promise<void> {
   const before = await lockOwnLink(tx.db, actor.companyId, id);
   if (before.supplier_company_id !== actor.companyId) throw forbidden();
-  const terms = visibleTerms(input);
+  const terms = visibleTerms({ ...fromJsonText(before.terms), ...changes });
   const text = toJsonText(terms);
-  const adjustment = { adjustment_basis_points: toBasisPoints(input.priceAdjustmentPercent ?? 0) };
+  const percent = changes.priceAdjustmentPercent;
+  const adjustment = {
+    adjustment_basis_points: percent === undefined ? before.adjustment_basis_points : toBasisPoints(percent ?? 0),
+  };
 
   if (text !== before.terms) {
     const link = await changeLink(tx, before, {
@@ -44,6 +49,9 @@ export async function setTerms(tx: Tx, actor: Actor, id: string, input: TermsInp
     await changeLink(tx, before, adjustment);
   }
 }
+
+export const replaceTerms = (tx: Tx, actor: Actor, id: string, input: TermsInput): Promise<void> =>
+  changeTerms(tx, actor, id, { ...NO_TERMS, priceAdjustmentPercent: null, ...input });
 
 /** An order copies both companies' identities, so a change of either is a change of terms. */
 export async function renewTermsOf(tx: Tx, companyId: string): Promise<void> {

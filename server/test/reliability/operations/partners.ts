@@ -42,6 +42,11 @@ export const partnerOperations = [
     '404 404 404 | 403 403 403 | 200 403 200',
     about(theLink, { body: { priceAdjustmentPercent: MARKS.percentage } }),
   ),
+  row(
+    'PATCH /partner-links/:id/terms',
+    '404 404 404 | 403 403 403 | 200 403 200',
+    about(theLink, { body: { priceAdjustmentPercent: MARKS.percentage } }),
+  ),
 
   row('GET /partner-invitations', ANY_MEMBER),
   row('GET /partner-invitations/received', ANY_MEMBER),
