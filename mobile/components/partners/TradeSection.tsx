@@ -6,7 +6,9 @@ import { SummaryStrip } from '@/components/data/SummaryStrip';
 import { MenuRow } from '@/components/layout/MenuRow';
 import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Stack';
 import { useTradeWith } from '@/hooks/partners/useTradeWith';
 import { useCanAct } from '@/hooks/session';
 import { errorMessage } from '@/services/api-error';
@@ -41,12 +43,16 @@ export function TradeSection({ link }: { link: PartnerLink }) {
       ? [{ label: t('page.confirmed'), value: formatPercent(trade.confirmedPercent) }]
       : []),
   ];
-  const counted = (count: number | undefined) =>
-    count !== undefined && (
-      <AppText variant="strong" figures>
-        {formatNumber(count)}
-      </AppText>
-    );
+  const counted = (count: number | undefined) => (
+    <Row gap="xs">
+      {count !== undefined && (
+        <AppText variant="strong" figures>
+          {formatNumber(count)}
+        </AppText>
+      )}
+      <Icon name="chevron-right" color="secondary" />
+    </Row>
+  );
 
   return (
     <Section title={t('page.trade')} testID="partner-trade">

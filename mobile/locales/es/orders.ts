@@ -99,7 +99,7 @@ export default {
     number: 'Número',
     acceptedQuantity: 'Cantidad aceptada',
     weight: 'Peso neto total',
-    source: 'Procedencia',
+    source: 'Tipo de pedido',
     reference: 'Referencia del comprador',
     note: 'Nota del comprador',
     price: 'Precio',

@@ -99,7 +99,7 @@ export default {
     number: 'Numéro',
     acceptedQuantity: 'Quantité acceptée',
     weight: 'Poids net total',
-    source: 'Provenance',
+    source: 'Type de commande',
     reference: 'Référence de l’acheteur',
     note: 'Note de l’acheteur',
     price: 'Prix',

@@ -47,7 +47,7 @@ export const es: DocumentTexts = {
     offeredPrice: 'Precio antes de negociar',
     orderedTotal: 'Total pedido',
     finalTotal: 'Total final',
-    source: 'Procedencia',
+    source: 'Tipo de pedido',
     incoterm: 'Incoterm',
     paymentDays: 'Días para pagar',
     placedAt: 'Realizado el',

@@ -47,7 +47,7 @@ export const fr: DocumentTexts = {
     offeredPrice: 'Prix avant négociation',
     orderedTotal: 'Total commandé',
     finalTotal: 'Total final',
-    source: 'Provenance',
+    source: 'Type de commande',
     incoterm: 'Incoterm',
     paymentDays: 'Délai de paiement (jours)',
     placedAt: 'Passée le',
