@@ -80,6 +80,40 @@ test('March’s avocado order is found by month and word, says what arrived, and
   }
 });
 
+test('the chosen month stays in view above the total that it narrows', async ({ server, open }) => {
+  const pair = await linkedPair(server);
+  const year = new Date().getUTCFullYear() + 1;
+  const offer = await publishOffer(pair.supplier);
+  for (const day of ['03-10', '04-10'])
+    await finish(pair, await placeOrder(pair.buyer, offer, { deliveryDate: `${year}-${day}` }));
+  const page = await open(pair.buyer);
+  await page.clock.setSystemTime(`${year}-12-15T12:00Z`);
+  await page.goto('/buyer/orders?tab=finished');
+  const totals = page.getByTestId('order-totals');
+  await shown(page, `March ${year}`).first().click();
+  await totals.click();
+  await page.getByTestId('top-products').getByText('Orange').click();
+  await expect(totals).toContainText('€240.00');
+  await expect(page.getByLabel(`March ${year}`)).toBeInViewport({ ratio: 1 });
+  await press(page, `Remove March ${year}`);
+  await expect(totals).toContainText('€480.00');
+});
+
+test('a renamed supplier’s earlier orders are found by its new name, on both tabs', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const offer = await publishOffer(supplier);
+  const [placed, cancelled] = [await placeOrder(buyer, offer), await placeOrder(buyer, offer)];
+  await moveOrder(buyer, cancelled, 'cancelled');
+  await supplier.patch(`/companies/${supplier.company.id}`, { name: 'Agrícola Levante' });
+  const page = await open(buyer, '/buyer/orders');
+  await page.getByRole('searchbox').fill('nobody');
+  await expect(shown(page, 'No order matches.')).toBeVisible();
+  await page.getByRole('searchbox').fill('agricola');
+  await expect(shown(page, placed.number)).toBeVisible();
+  await openTab(page, 'Finished');
+  await expect(shown(page, cancelled.number)).toBeVisible();
+});
+
 test('the history scrolls on past its first page, under the whole month’s subtotal', async ({ server, open }) => {
   const pair = await linkedPair(server);
   const offer = await publishOffer(pair.supplier, { availablePackages: 100 });

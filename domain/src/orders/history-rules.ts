@@ -30,15 +30,22 @@ export function sharedSearchText({ number, reference, offerSnapshot }: SearchedO
 export const partnerIn = (order: Order, side: Side) => order.offerSnapshot[otherSide(side)];
 
 /** The server's filter, for orders of one side that are already on the device. */
-export function orderMatcher(filters: OrderFilters & { side: Side }): (order: Order) => boolean {
+export function orderMatcher(
+  filters: OrderFilters & { side: Side },
+  partnerNamesToday: ReadonlyMap<string, string>,
+): (order: Order) => boolean {
   const { side, from, to, partnerId, productId } = filters;
   const statuses = statusesIn(filters);
   const words = searchWords(filters.q ?? '');
+  function searchTextOf(order: Order) {
+    const { id, name } = partnerIn(order, side);
+    return `${sharedSearchText(order)} ${fold(`${name} ${partnerNamesToday.get(id) ?? ''}`)}`;
+  }
   return (order) =>
     statuses.includes(order.status) &&
     (!from || order.deliveryDate >= from) &&
     (!to || order.deliveryDate <= to) &&
     (!partnerId || partnerIn(order, side).id === partnerId) &&
     (!productId || order.offerSnapshot.productId === productId) &&
-    (words.length === 0 || matchesWords(`${sharedSearchText(order)} ${fold(partnerIn(order, side).name)}`, words));
+    (words.length === 0 || matchesWords(searchTextOf(order), words));
 }

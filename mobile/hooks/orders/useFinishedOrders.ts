@@ -1,4 +1,3 @@
-import { orderMatcher } from '@fruit/domain/orders/history-rules';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -7,6 +6,7 @@ import { getOrderSummary, listOrders } from '@/services/orders';
 import { keepList } from '@/stores/orders';
 import { useKept } from './useKept';
 import { isNarrowed, type SideFilters } from './useOrderFilters';
+import { useOrderMatcher } from './useOrderMatcher';
 
 const PAGE_SIZE = 50;
 
@@ -32,7 +32,8 @@ export function useFinishedOrders(filters: SideFilters) {
   }, [isWholeList, side, items, dataUpdatedAt, hasNextPage]);
 
   const copy = list.data ? undefined : kept.lists[`${side}-finished`];
-  const orders = useMemo(() => copy?.orders.filter(orderMatcher(filters)) ?? items, [copy, filters, items]);
+  const matches = useOrderMatcher(filters);
+  const orders = useMemo(() => copy?.orders.filter(matches) ?? items, [copy, matches, items]);
   return {
     orders,
     summary: summary.data,

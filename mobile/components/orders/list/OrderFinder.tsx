@@ -80,28 +80,25 @@ function FilterChips({ state }: FinderProps) {
     ...PERIODS.map((period) => ({ label: t(`period.${period}`), days: daysOfPeriod(period, today) })),
     ...earlierMonths(today).map((month) => ({ label: monthTitle(month), days: daysOfMonth(month) })),
   ];
-  const presets = (tab === 'finished' ? periods : []).map(({ label, days }) => ({
-    label,
-    days,
-    selected: days.from === from && days.to === to,
-  }));
-  const hasOwnRange = Boolean(from || to) && !presets.some(({ selected }) => selected);
-  if (presets.length === 0 && !hasOwnRange && !partnerId && !productId && !status) return null;
+  const chosen = periods.find(({ days }) => days.from === from && days.to === to);
+  const presets = tab === 'finished' ? periods.filter((period) => period !== chosen) : [];
+  const hasPeriod = Boolean(from || to);
+  if (presets.length === 0 && !hasPeriod && !partnerId && !productId && !status) return null;
   return (
-    <ChipRow scroll key={[hasOwnRange, partnerId, productId, status].join()}>
+    <ChipRow scroll key={[from, to, partnerId, productId, status].join()}>
+      {hasPeriod && (
+        <Chip
+          label={chosen?.label ?? [from, to].map((day) => (day ? formatDate(day) : '…')).join(' – ')}
+          onRemove={() => state.narrow(ANY_DATE)}
+        />
+      )}
       {partnerId ? <PartnerChip state={state} partnerId={partnerId} /> : null}
       {productId ? (
         <Chip label={productName(productId)} onRemove={() => state.narrow({ productId: undefined })} />
       ) : null}
       {status && <Chip label={t(`status.${status}`)} onRemove={() => state.narrow({ status: undefined })} />}
-      {hasOwnRange && (
-        <Chip
-          label={[from, to].map((day) => (day ? formatDate(day) : '…')).join(' – ')}
-          onRemove={() => state.narrow(ANY_DATE)}
-        />
-      )}
-      {presets.map(({ label, days, selected }) => (
-        <Chip key={label} label={label} selected={selected} onPress={() => state.narrow(selected ? ANY_DATE : days)} />
+      {presets.map(({ label, days }) => (
+        <Chip key={label} label={label} onPress={() => state.narrow(days)} />
       ))}
     </ChipRow>
   );

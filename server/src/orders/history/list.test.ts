@@ -98,6 +98,26 @@ describe('finding orders', () => {
   );
 });
 
+it('finds and totals a renamed partner’s orders by the name of their day and by today’s, after the link has ended', async () => {
+  const buyer = await world.company({ name: 'Halles Martin' });
+  const supplier = await world.company({ name: 'Frutas Muñoz' });
+  const rival = await world.company({ name: 'Zumos del Sur' });
+  const [link] = await Promise.all([world.link(buyer, supplier), world.link(buyer, rival)]);
+  await world.order(buyer, await world.offer(rival));
+  const order = await world.finish({ buyer, supplier }, await world.order(buyer, await world.offer(supplier)));
+  await supplier.ok.patch(`/companies/${supplier.companyId}`, { name: 'Agrícola Levante' });
+  await buyer.ok.patch(`/companies/${buyer.companyId}`, { name: 'Primeurs Réunis' });
+  await buyer.ok.patch(`/partner-links/${link.id}/status`, { status: 'ended' });
+
+  const found = async (who, q) => idsOf(await who.all('/orders', { q }));
+  for (const q of ['munoz', 'AGRICOLA', 'levante apple']) expect(await found(buyer, q), q).toEqual([order.id]);
+  for (const q of ['levante peach', 'reunis']) expect(await found(buyer, q), q).toEqual([]);
+  expect(await found(supplier, 'reunis')).toEqual([order.id]);
+  expect((await buyer.ok.get('/orders/summary', { q: 'agricola' })).totals).toMatchObject([
+    { amount: order.finalTotal },
+  ]);
+});
+
 it('indexes an order whose texts are as long as they may be and grow when folded', async () => {
   const korean = (length, seed) =>
     Array.from({ length }, (_, n) => String.fromCharCode(0xac01 + ((n * 397 + seed) % 11_000))).join('');

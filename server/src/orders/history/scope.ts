@@ -20,7 +20,7 @@ export interface ScopeValues {
   to: string;
   partnerId?: string;
   productId?: string;
-  [pattern: `${Side}Word${number}`]: string;
+  [pattern: `${Side | 'name'}Word${number}`]: string;
 }
 
 export interface ScopeShape {
@@ -40,10 +40,23 @@ export function scopeOf(companyId: string, filters: OrderFilters): Scope {
   const values: ScopeValues = { companyId, from, to, partnerId, productId };
   words.forEach((word, index) => {
     const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
+    values[`nameWord${index}`] = pattern;
     for (const side of SIDES) values[`${side}Word${index}`] = outsideOwnName(side, pattern);
   });
   return { values, shape: { byPartner: !!partnerId, byProduct: !!productId, words: words.length } };
 }
+
+const isLike = (column: string, pattern: string | undefined) =>
+  sql<SqlBool>`${sql.ref(column)} like ${pattern} escape '!'`;
+
+/** An order's search key keeps the names of its day, so a partner's name of today is looked up beside it. */
+const partnersNamed = (db: Db, companyId: string, side: Side, pattern: string | undefined) =>
+  db
+    .selectFrom('partner_links')
+    .innerJoin('companies', 'companies.id', `partner_links.${partnerColumn(side)}`)
+    .select('companies.id')
+    .where(`partner_links.${companyColumn(side)}`, '=', companyId)
+    .where(isLike('companies.name_key', pattern));
 
 /**
  * The orders of one side and status, whatever their date. They are one run of that side's index, which holds every
@@ -57,7 +70,10 @@ export function runOf(db: Db, { shape, values }: Scope, side: Side, status: Orde
   if (shape.byPartner) query = query.where(partnerColumn(side), '=', sql.val(values.partnerId as string));
   if (shape.byProduct) query = query.where('product_id', '=', sql.val(values.productId as string));
   for (let index = 0; index < shape.words; index++) {
-    query = query.where(sql<SqlBool>`search_key like ${values[`${side}Word${index}`]} escape '!'`);
+    const partners = partnersNamed(db, values.companyId, side, values[`nameWord${index}`]);
+    query = query.where((row) =>
+      row.or([isLike('search_key', values[`${side}Word${index}`]), row(partnerColumn(side), 'in', partners)]),
+    );
   }
   return query;
 }
