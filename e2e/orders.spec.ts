@@ -172,6 +172,22 @@ test('a retry after a time-out makes one order, even when that order took the la
   expect(await ordersOf(buyer)).toHaveLength(1);
 });
 
+test('a suggested quantity that comes late is not put before what the buyer types', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const offer = await publishOffer(supplier, { availablePackages: 5000 });
+  await placeOrder(buyer, offer, { packages: 20 });
+  const page = await open(buyer, '/buyer/orders');
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  await page.route(/\/api\/orders\?.*productId=/, (route) => answered.then(() => route.continue()));
+  await page.goto(sheetOf(offer));
+  await quantity(page).click();
+  answer();
+  await expect(page.getByRole('checkbox', { name: 'Today' })).toBeChecked();
+  await page.keyboard.type('50');
+  await expect(quantity(page)).toHaveValue('50');
+});
+
 test('the sheet keeps to the supplier’s days and minimum, and turns pallets into packages', async ({
   server,
   open,

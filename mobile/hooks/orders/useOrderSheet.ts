@@ -62,12 +62,16 @@ export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrder
     supplierTimeZone: detail.supplierTimeZone,
   };
 
+  // A quantity that appeared under the cursor would become the first digits of what is typed.
+  const [hasTappedQuantity, setHasTappedQuantity] = useState(false);
   // Made once, so that neither the stock nor the clock changes what the buyer is about to confirm.
   const [suggested, setSuggested] = useState<{ packages: string; deliveryDate: string }>();
   if (!suggested && delivery && !last.isLoading && !previous.isLoading) {
     const usual = previous.data?.packages ?? last.packages;
     setSuggested({
-      packages: String(suggestedPackages(usual, delivery.terms.minimumPackages, offer.availablePackages)),
+      packages: hasTappedQuantity
+        ? ''
+        : String(suggestedPackages(usual, delivery.terms.minimumPackages, offer.availablePackages)),
       deliveryDate: firstDeliveryDate(delivery),
     });
   }
@@ -150,6 +154,7 @@ export function useOrderSheet({ offer, detail, available, reloadOffer, fromOrder
     quantity: {
       value: quantityOf(values),
       onChange: quantityField.onChange,
+      onFocus: () => setHasTappedQuantity(true),
       error: quantityProblem ?? quantityField.error,
       unit,
       packages: isWhole ? packages : undefined,

@@ -21,7 +21,7 @@ interface QuantityInputProps {
 
 export function QuantityInput({ offer, quantity, disabled }: QuantityInputProps) {
   const { t } = useTranslation(['orders', 'common']);
-  const { value, onChange, error, unit, setUnit, packages } = quantity;
+  const { value, onChange, onFocus, error, unit, setUnit, packages } = quantity;
   const typed = typedNumber(value) ?? 0;
   const equivalent =
     packages !== undefined &&
@@ -54,6 +54,7 @@ export function QuantityInput({ offer, quantity, disabled }: QuantityInputProps)
             invalid={error !== undefined}
             value={value}
             onChangeText={onChange}
+            onFocus={onFocus}
             boxStyle={{ flex: 1 }}
             style={{ textAlign: 'center' }}
           />
