@@ -12,12 +12,16 @@ import { StageGate } from './StageGate';
 
 const HEADERLESS = ['index', 'buyer', 'supplier', '(auth)/sign-in', '+not-found'];
 
-export function RootStack() {
-  const headerOptions = useHeaderOptions();
+/** Apart from the stack, where each change of route or of the inbox would draw every open screen again. */
+function SessionWatch() {
   useLiveSession();
   useRouteGuard();
   useActivityTracking();
+  return null;
+}
 
+export function RootStack() {
+  const headerOptions = useHeaderOptions();
   return (
     <>
       <Stack
@@ -33,6 +37,7 @@ export function RootStack() {
         }}
         screenLayout={({ route, children }) => <StageGate routeName={route.name}>{children}</StageGate>}
       />
+      <SessionWatch />
       <ConfirmHost />
       <ToastHost />
     </>
