@@ -102,7 +102,7 @@ test('an order that arrives above never gets the tap meant for another', async (
   await expect.poll(() => card.boundingBox()).toEqual(place);
 });
 
-test('a partner’s offers open at their top, however far Market was scrolled', async ({ server, open }) => {
+async function marketScrolledToItsEnd(server, open) {
   const { buyer, supplier } = await linkedPair(server);
   await link(buyer, await newSupplier(server, { name: 'Vergers du Nord' }));
   const products = ['Apple', 'Banana', 'Carrot', 'Leek', 'Lemon', 'Lime', 'Orange', 'Peach', 'Pear', 'Plum', 'Tomato'];
@@ -110,6 +110,20 @@ test('a partner’s offers open at their top, however far Market was scrolled', 
   const page = await open(buyer);
   await expect(page.getByRole('searchbox')).toBeVisible();
   await scrollTo(page, page.getByRole('button', { name: 'Compare Tomato' }));
+  return { page, supplier };
+}
+
+test('the search stays in reach far down Market, and its results start at their top', async ({ server, open }) => {
+  const { page, supplier } = await marketScrolledToItsEnd(server, open);
+  await expect(page.getByTestId('stat-offers')).not.toBeInViewport();
+  await expect(page.getByRole('searchbox')).toBeInViewport();
+  await page.getByRole('searchbox').fill(supplier.company.name);
+  await expect(page.getByTestId('stat-offers')).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Compare Apple' })).toBeInViewport();
+});
+
+test('a partner’s offers open at their top, however far Market was scrolled', async ({ server, open }) => {
+  const { page, supplier } = await marketScrolledToItsEnd(server, open);
   await openTab(page, 'Suppliers');
   await visible(page, 'company-card').filter({ hasText: supplier.company.name }).click();
   await page.getByRole('button', { name: /Live offers/ }).click();

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { FilterPanel } from '@/components/ui/FilterPanel';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Stack } from '@/components/ui/Stack';
 import { setFilters, setSearch, useMarketFilters } from '@/stores/market/filters';
 import { countFilters, NO_FILTERS } from '@/stores/market/matching';
+import { makeStyles } from '@/styles/theme';
 import { FilterChips } from './FilterChips';
 import { FilterFields } from './FilterFields';
 
@@ -30,3 +32,18 @@ export function MarketFinder({ productId }: { productId?: string }) {
     </Stack>
   );
 }
+
+/** Stays above a long list. On a low screen its open filters scroll, and leave some of the list in sight. */
+export function PinnedFinder() {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.pinned} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <MarketFinder />
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  pinned: { flexGrow: 0, maxHeight: '80%' },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+}));

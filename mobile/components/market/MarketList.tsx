@@ -12,10 +12,11 @@ import { useMarketScroll } from '@/hooks/market/useMarketScroll';
 import { useOfflineStart } from '@/hooks/shell/useOfflineStart';
 import { useMarketFilters } from '@/stores/market/filters';
 import type { MarketLine } from '@/stores/market/groups';
+import { space } from '@/styles/tokens';
 import { FoldRow } from './FoldRow';
 import { GroupHeader } from './GroupHeader';
 import { MarketEmpty, NoMatch } from './MarketEmpty';
-import { MarketFinder } from './MarketFinder';
+import { PinnedFinder } from './MarketFinder';
 import { OfferRow } from './OfferRow';
 import { StatCards } from './StatCards';
 
@@ -24,12 +25,23 @@ const typeOf = (line: MarketLine) => line.type;
 
 // Made once: they read their own state, and need not be drawn again with the list.
 const cards = <StatCards />;
-const finder = <MarketFinder />;
+const finder = <PinnedFinder />;
+// Over a full market, the Suppliers tab's badge says that someone waits, and the offers keep the room.
+const cardsAndPartners = (
+  <>
+    {cards}
+    <WaitingPartners />
+    <AwaitedPartners side="buyer" />
+  </>
+);
+
+/** The finder brings its own margin. */
+const UNDER_FINDER = { marginTop: -space.md };
 
 export function MarketList() {
   const view = useRowView();
   const status = useMarketStatus();
-  const supplierId = useMarketFilters(({ filters }) => filters.supplierId);
+  const subject = useMarketFilters((sought) => JSON.stringify(sought));
   const { lines, headers, sieve, productName, favourites, handWatchers, toggleFold, marketIsEmpty } = useMarketLines();
   const list = useRef<FlashListRef<MarketLine>>(null);
   useOfflineStart(!status.isLoading);
@@ -63,38 +75,29 @@ export function MarketList() {
 
   if (status.isLoading) return <Loading />;
   return (
-    <DataList
-      flush
-      anchored
-      hideBanner
-      hideRefreshButton
-      testID="market-list"
-      subject={supplierId}
-      query={status}
-      items={lines}
-      keyOf={keyOf}
-      renderItem={renderLine}
-      empty={marketIsEmpty ? <MarketEmpty /> : <NoMatch />}
-      header={
-        <>
-          {cards}
-          {/* Over a full market, the Suppliers tab's badge says that someone waits, and the offers keep the room. */}
-          {marketIsEmpty ? (
-            <>
-              <WaitingPartners />
-              <AwaitedPartners side="buyer" />
-            </>
-          ) : (
-            finder
-          )}
-        </>
-      }
-      listProps={{
-        ref: list,
-        getItemType: typeOf,
-        CellRendererComponent: PlainCell,
-        ...scrollProps,
-      }}
-    />
+    <>
+      {!marketIsEmpty && finder}
+      <DataList
+        flush
+        anchored
+        hideBanner
+        hideRefreshButton
+        testID="market-list"
+        subject={subject}
+        query={status}
+        items={lines}
+        keyOf={keyOf}
+        renderItem={renderLine}
+        empty={marketIsEmpty ? <MarketEmpty /> : <NoMatch />}
+        header={marketIsEmpty ? cardsAndPartners : cards}
+        listProps={{
+          ref: list,
+          getItemType: typeOf,
+          CellRendererComponent: PlainCell,
+          ListHeaderComponentStyle: marketIsEmpty ? undefined : UNDER_FINDER,
+          ...scrollProps,
+        }}
+      />
+    </>
   );
 }

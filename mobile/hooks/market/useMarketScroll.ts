@@ -12,6 +12,8 @@ export function useMarketScroll(
     ...handWatchers,
     // Every row that is drawn ahead is drawn again at each key of a search.
     drawDistance: atTop ? 0 : 400,
+    // So is every row that a scroll has left in store.
+    maxItemsInRecyclePool: 3,
     // No header sticks at the top, but FlashList would set up its animation at each key all the same.
     stickyHeaderIndices: atTop ? undefined : stickyHeaders,
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
