@@ -10,12 +10,16 @@ const offers = (db: Db) =>
   db.selectFrom('offers').select([...LISTED_COLUMNS, ...STATUS_COLUMNS, 'offers.id', 'offers.supplier_company_id']);
 
 export type Audience = Awaited<ReturnType<typeof selectLink>>;
-export type AnnouncedOffer = Awaited<ReturnType<typeof selectPublishedOffers>>[number];
+export type AnnouncedOffer = Awaited<ReturnType<typeof selectLinkOffers>>[number];
 
 export const selectLink = (db: Db, id: string) => links(db).where('link.id', '=', id).executeTakeFirstOrThrow();
 
-export const selectPublishedOffers = (db: Db, supplierCompanyId: string) =>
-  offers(db).where('supplier_company_id', '=', supplierCompanyId).where('state', '=', 'published').execute();
+export const selectLinkOffers = (db: Db, linkId: string) =>
+  offers(db)
+    .innerJoin('partner_links as link', 'link.supplier_company_id', 'offers.supplier_company_id')
+    .where('link.id', '=', linkId)
+    .where('offers.state', '=', 'published')
+    .execute();
 
 export const selectActiveLinks = prepare((db, { supplierIds }: { supplierIds: string[] }) =>
   links(db)

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as letOthersRun, setTimeout as sleep } from 'node:timers/promises';
 import type { MarketChange } from '@fruit/domain/offers/schema';
 import { batchesOf, groupBy } from '../platform/batches';
 import { fromJsonText } from '../platform/json-text';
@@ -7,8 +7,8 @@ import type { Tx } from '../platform/transaction';
 import {
   selectActiveLinks,
   selectLink,
+  selectLinkOffers,
   selectOffers,
-  selectPublishedOffers,
   type AnnouncedOffer,
   type Audience,
 } from './broadcast.queries';
@@ -59,6 +59,10 @@ function changeFor(offer: AnnouncedOffer, link: Audience, now: number): MarketCh
 const viewOf = (link: Audience) =>
   `${link.supplier_company_id} ${link.link_version} ${link.terms_version} ${link.adjustment_basis_points} ${link.incoterm}`;
 
+const idsIn = (notices: OffersNotice[], kind: 'marketIds' | 'ownIds') => [
+  ...new Set(notices.flatMap((notice) => notice[kind])),
+];
+
 export function startBroadcasting({ db, clock, log, realtime }: Services): void {
   const pendingOffers: OffersNotice[] = [];
   const pendingLinks = new Set<string>();
@@ -74,25 +78,28 @@ export function startBroadcasting({ db, clock, log, realtime }: Services): void 
     }
   }
 
-  async function tellOfOffers(notices: OffersNotice[]): Promise<void> {
-    const bySupplier = groupBy(notices, (notice) => notice.supplierId);
-    const idsOf = (supplierId: string, kind: 'marketIds' | 'ownIds') => [
-      ...new Set(bySupplier.get(supplierId)?.flatMap((notice) => notice[kind])),
-    ];
-    for (const id of bySupplier.keys()) realtime.emitHere([id], 'own-offers:updated', { ids: idsOf(id, 'ownIds') });
+  async function tellBuyers(ids: string[]): Promise<void> {
+    // The offers come first: a price must not go out by a link that had ended or changed before it was set.
+    const offers = groupBy(await selectOffers(db, { ids }), (offer) => offer.supplier_company_id);
+    const links = await selectActiveLinks(db, { supplierIds: [...offers.keys()] });
+    const watching = links.filter((link) => realtime.isConnectedHere(link.buyer_company_id));
+    for (const alike of groupBy(watching, viewOf).values()) tell(alike, offers.get(alike[0].supplier_company_id) ?? []);
+  }
 
-    const links = (await selectActiveLinks(db, { supplierIds: [...bySupplier.keys()] })).filter((link) =>
-      realtime.isConnectedHere(link.buyer_company_id),
-    );
-    const watchedIds = [...new Set(links.map((link) => link.supplier_company_id))].flatMap((id) =>
-      idsOf(id, 'marketIds'),
-    );
-    const views = [...groupBy(links, viewOf).values()];
-    // Read batch by batch, so that a long price list is never in memory as a whole.
-    for (const ids of batchesOf(watchedIds, OFFERS_PER_EVENT)) {
-      const offers = groupBy(await selectOffers(db, { ids }), (offer) => offer.supplier_company_id);
-      for (const alike of views) tell(alike, offers.get(alike[0].supplier_company_id) ?? []);
+  async function tellOfOffers(notices: OffersNotice[]): Promise<void> {
+    for (const [supplierId, own] of groupBy(notices, (notice) => notice.supplierId))
+      realtime.emitHere([supplierId], 'own-offers:updated', { ids: idsIn(own, 'ownIds') });
+    for (const ids of batchesOf(idsIn(notices, 'marketIds'), OFFERS_PER_EVENT)) {
+      await tellBuyers(ids);
+      // Sockets write only between turns, and would otherwise queue a whole price list for every buyer.
+      await letOthersRun();
     }
+  }
+
+  async function tellOfLink(linkId: string): Promise<void> {
+    // In the order of `tellBuyers`, for the same reason.
+    const offers = await selectLinkOffers(db, linkId);
+    tell([await selectLink(db, linkId)], offers);
   }
 
   /** The first change leaves at once, and those that follow closely leave together. */
@@ -104,8 +111,7 @@ export function startBroadcasting({ db, clock, log, realtime }: Services): void 
         await tellOfOffers(pendingOffers.splice(0));
         for (const id of [...pendingLinks]) {
           pendingLinks.delete(id);
-          const link = await selectLink(db, id);
-          tell([link], await selectPublishedOffers(db, link.supplier_company_id));
+          await tellOfLink(id);
         }
       } catch (error) {
         log.warn({ reason: String(error) }, 'offer changes not announced');

@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { useWorld } from '../../test/world';
+import * as broadcastQueries from './broadcast.queries';
 
 const world = useWorld();
 const changesOn = (socket) => socket.received('offer:updated').flatMap(({ offers }) => offers);
@@ -161,6 +162,31 @@ describe('events', () => {
     expect(Object.keys(last())).toEqual(['id', 'version', 'status']);
     expect(versions).toEqual([...new Set(versions)].sort((a, b) => a - b));
     expect(new Set(idsOf(changesOn(socket)))).toEqual(new Set([offer.id]));
+  });
+
+  it.each([
+    ['ended', (supplier, path) => supplier.ok.patch(`${path}/status`, { status: 'ended' }), { status: 'deleted' }],
+    [
+      'got a percentage',
+      (supplier, path) => supplier.ok.put(`${path}/terms`, { priceAdjustmentPercent: 10 }),
+      { pricePerPackage: 22 },
+    ],
+  ])('that are under way never show a list price set after the link %s', async (_, changeLink, lastChange) => {
+    const { buyer, supplier, link } = await world.pair();
+    const socket = await buyer.connect();
+    const { id } = await world.offer(supplier);
+    await expect.poll(() => changesOn(socket).at(-1)).toMatchObject({ id });
+
+    const slowRead = vi.spyOn(broadcastQueries, 'selectOffers').mockImplementation(async (...query) => {
+      slowRead.mockRestore();
+      await changeLink(supplier, `/partner-links/${link.id}`);
+      await supplier.ok.patch(`/offers/${id}`, { pricePerPackage: 20 });
+      return broadcastQueries.selectOffers(...query);
+    });
+    await supplier.ok.patch(`/offers/${id}`, { pricePerPackage: 13 });
+
+    await expect.poll(() => changesOn(socket).at(-1)).toMatchObject(lastChange);
+    expect(changesOn(socket).map((change) => change.pricePerPackage)).not.toContain(20);
   });
 
   it('never relay what a client sent', async () => {
