@@ -105,9 +105,10 @@ export async function startServer(
     publicUrl: () => config.publicUrl ?? app.listeningOrigin,
   };
   forgetOldKeys(services);
-  app.addHook('preClose', () => services.realtime.close());
+  app.addHook('preClose', async () => services.realtime.cutConnections());
   app.addHook('onClose', async () => {
     await jobs.stop();
+    await services.realtime.close();
     await db.destroy();
   });
   app.setErrorHandler((error, _request, reply) => {

@@ -1,21 +1,31 @@
+import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { lockRow } from '../../src/platform/database/locks';
 import { newEmail } from '../traders';
 import { inParallel } from './ledger';
 import { hasPostgres, useProcesses, via } from './processes';
 import { tenderFor } from './scene';
+import { withDatabase } from './stored-rows';
 
 const { serve, newStorage } = useProcesses();
 const REPEATS = 10;
 const statusesOf = (responses) => responses.map(({ status }) => status).sort();
+const WAITING_FOR_A_LOCK = sql`select 1 from pg_stat_activity
+  where datname = current_database() and wait_event_type = 'Lock'`;
+
+function countPricedAt(socket, price) {
+  const offers = socket.received('offer:updated').flatMap((event) => event.offers);
+  return new Set(offers.filter((each) => each.pricePerPackage === price).map(({ id }) => id)).size;
+}
 
 describe.runIf(hasPostgres)('two processes started at once on one empty PostgreSQL', () => {
-  let one, other, buyer, supplier;
+  let settings, one, other, buyer, supplier;
   const onBoth = (person, call) => Promise.all([one, other].map((server) => call(via(server, person))));
   const stockOf = async ({ id }) => (await supplier.ok.get(`/offers/${id}`)).availablePackages;
   const orderOf = ({ id }, packages) => ({ offerId: id, packages, deliveryDate: one.dateIn(1) });
 
   beforeAll(async () => {
-    const settings = await newStorage();
+    settings = await newStorage();
     [one, other] = await inParallel(2, () => serve(settings));
     ({ buyer, supplier } = await one.pair());
   });
@@ -98,9 +108,29 @@ describe.runIf(hasPostgres)('two processes started at once on one empty PostgreS
     const offers = await inParallel(300, () => one.offer(pair.supplier));
     const socket = await via(other, pair.buyer).connect();
     await pair.supplier.ok.patch('/offers', { changes: offers.map(({ id }) => ({ id, pricePerPackage: 13 })) });
-    const repriced = () =>
-      socket.received('offer:updated').flatMap((event) => event.offers.filter((each) => each.pricePerPackage === 13));
-    await expect.poll(() => new Set(repriced().map(({ id }) => id)).size).toBe(300);
+    await expect.poll(() => countPricedAt(socket, 13)).toBe(300);
+  });
+
+  test.each([1, 300])('what a process saves as it stops reaches a buyer on another (prices: %i)', async (count) => {
+    const [pair, stopping] = await Promise.all([one.pair(), serve(settings)]);
+    const offers = await inParallel(count, () => one.offer(pair.supplier));
+    const [socket, cutSocket] = await Promise.all([other, stopping].map((each) => via(each, pair.buyer).connect()));
+    const changes = offers.map(({ id }) => ({ id, pricePerPackage: 13 }));
+
+    let answer;
+    await withDatabase(settings, (db) =>
+      db.transaction().execute(async (holder) => {
+        await lockRow(holder, 'offers', offers[0].id);
+        // A proxy keeps no connection open, so the process can end straight after its answer.
+        answer = via(stopping, pair.supplier).send('PATCH', '/offers', { changes }, { connection: 'close' });
+        await expect.poll(async () => (await WAITING_FOR_A_LOCK.execute(db)).rows).toHaveLength(1);
+        stopping.child.kill();
+        await expect.poll(() => cutSocket.connected).toBe(false);
+      }),
+    );
+    expect((await answer).status).toBe(200);
+    expect(await stopping.ended).toMatchObject({ code: 0, stderr: '' });
+    await expect.poll(() => countPricedAt(socket, 13)).toBe(count);
   });
 
   test('an order and a message on one process reach the supplier on the other', async () => {

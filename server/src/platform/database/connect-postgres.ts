@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { createPeerAdapter } from './connect-peers';
+import { connectPeers } from './connect-peers';
 import type { Database, Tables } from './types';
 
 const POOL_SIZE = 16;
@@ -84,7 +84,7 @@ export function connectPostgres(connectionString: string, log: Pick<FastifyBaseL
     },
     classify,
     joinProcesses: (onGap) =>
-      createPeerAdapter({
+      connectPeers({
         pool,
         onGap,
         onConnectionError: noteLostConnection,

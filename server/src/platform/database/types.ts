@@ -36,6 +36,12 @@ export interface ColumnTypes {
 /** Gives the statements of one step. A released migration never changes. */
 export type Migration = (types: ColumnTypes, engine: Database['engine']) => string[];
 
+export interface PeerChannel {
+  adapter: ServerOptions['adapter'];
+  /** Waits for the events that are on their way out, and no longer retries them. */
+  finish(): Promise<void>;
+}
+
 export interface Database {
   engine: 'sqlite' | 'postgres';
   db: Db;
@@ -46,5 +52,5 @@ export interface Database {
   lockSchema(transaction: Db): Promise<void>;
   classify(error: unknown): 'duplicate' | 'deadlock' | 'unavailable' | undefined;
   /** Joins the sockets of several processes. `onGap` is called when their events may have been missed. */
-  joinProcesses?(onGap: () => void): ServerOptions['adapter'];
+  joinProcesses?(onGap: () => void): PeerChannel;
 }

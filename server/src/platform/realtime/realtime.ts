@@ -27,14 +27,14 @@ interface Dependencies {
 export function createRealtime({ httpServer, database, jobs, authenticate, toRefusal }: Dependencies) {
   /** Clients refetch when they reconnect, which repairs whatever this process may have missed. */
   const dropConnections = () => io.local.disconnectSockets(true);
-  const adapter = database.joinProcesses?.(dropConnections);
+  const peers = database.joinProcesses?.(dropConnections);
   const io: Server = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter,
+    adapter: peers?.adapter,
   });
-  const relay = new Relay(io, adapter !== undefined);
+  const relay = new Relay(io, peers !== undefined);
   const clientEvents = new ClientEvents(toRefusal);
 
   function seat(socket: Socket, { email, actor }: Person): void {
@@ -93,12 +93,16 @@ export function createRealtime({ httpServer, database, jobs, authenticate, toRef
         if (socket) void recheck(socket);
       }
     }),
-    async close(): Promise<void> {
-      relay.flush();
-      // Cut, not closed politely: a phone that has lost its network would hold the shutdown up for half a minute.
+    /** Not closed politely: a phone that has lost its network would hold the shutdown up for half a minute. */
+    cutConnections(): void {
       for (const socket of io.sockets.sockets.values()) socket.request.socket.destroy();
       io.engine.close();
+    },
+    /** Call it after the last transaction, whose events the other processes must still get. */
+    async close(): Promise<void> {
+      relay.flush();
       await io.sockets.adapter.close();
+      await peers?.finish();
     },
   };
 }
