@@ -51,7 +51,7 @@ export function buildServer() {
     try {
       await esbuild.build({
         absWorkingDir: root,
-        entryPoints: ['server/src/cli/main.ts'],
+        entryPoints: ['server/src/cli/main.ts', 'server/src/cli/server-thread.ts'],
         outdir,
         bundle: true,
         splitting: true,

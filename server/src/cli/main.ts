@@ -1,7 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { description, version } from '../../../package.json';
-import { readConfig, StartupError } from '../platform/config';
 import { serve } from './serve';
 
 const SETTINGS_HELP = `
@@ -15,7 +14,8 @@ Settings are environment variables:
   RATE_LIMIT_PER_MINUTE  requests per person, or per address before sign-in
   LOG_LEVEL              debug, info, warn, error or silent`;
 
-const loadBackups = () => import('../platform/backup/backups');
+// Loaded late: whatever this thread loads stays in memory beside the server's.
+const loadStorageCommands = () => import('./storage-commands');
 
 const program = new Command('fruit-wholesale')
   .description(description)
@@ -36,33 +36,16 @@ program
 program
   .command('backup <file>')
   .description('write every record and uploaded file to a new file; safe while serving')
-  .action(async (file: string) => {
-    await (await loadBackups()).backUp(readConfig(process.env), file);
-    console.log(`Backed up to ${file}.`);
-  });
+  .action(async (file: string) => (await loadStorageCommands()).runBackup(file));
 
 program
   .command('restore <file>')
   .description('load a backup into an empty database, SQLite or PostgreSQL')
-  .action(async (file: string) => {
-    const rows = await (await loadBackups()).restore(readConfig(process.env), file);
-    console.log(`Restored ${rows} rows from ${file}.`);
-  });
+  .action(async (file: string) => (await loadStorageCommands()).runRestore(file));
 
 program
   .command('move-to-postgres')
   .description('copy the SQLite database in DATA_DIR to the empty one at DATABASE_URL')
-  .action(async () => {
-    const rows = await (await loadBackups()).moveToPostgres(readConfig(process.env));
-    console.log(
-      `Copied ${rows} rows to PostgreSQL. Keep DATABASE_URL set from now on; the SQLite file is left in place.`,
-    );
-  });
+  .action(async () => (await loadStorageCommands()).runMove());
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof StartupError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+await program.parseAsync();

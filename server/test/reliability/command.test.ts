@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import http from 'node:http';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { version } from '../../../package.json';
@@ -51,6 +53,29 @@ test('the demo prints its address, and opens neither DATA_DIR nor DATABASE_URL',
   expect((await demo.anonymous.post('/auth/signin', { email: 'anyone@example.com' })).status).toBe(200);
   expect(await demo.stop('SIGINT')).toMatchObject({ code: 0, stdout: expect.stringContaining(demo.url) });
   expect(await readdir(DATA_DIR)).toEqual([]);
+});
+
+test('a Ctrl-C that arrives twice still lets a request finish', async () => {
+  const server = await serve(await newStorage());
+  const socket = await (await server.signIn()).connect();
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const request = http.request(`${server.url}/api/auth/signin`, { method: 'POST', headers });
+  await once(request, 'continue');
+
+  server.child.kill('SIGINT');
+  await expect.poll(() => socket.connected).toBe(false);
+  const ended = server.stop('SIGINT');
+  const [response] = await once(request.end('{"email": "ana@example.com"}'), 'response');
+  expect(response.resume().statusCode).toBe(202);
+  expect(await ended).toMatchObject({ code: 0, stderr: '' });
+});
+
+test('an uncaught error in the server’s thread ends the process with its stack and code 1', async () => {
+  const settings = await newStorage();
+  const fault = path.join(settings.DATA_DIR, 'fault.cjs');
+  await writeFile(fault, "require('node:worker_threads').parentPort?.on('message', () => { throw Error('Planted') })");
+  const server = await serve({ ...settings, NODE_OPTIONS: `--require ${JSON.stringify(fault)}` });
+  expect(await server.stop()).toMatchObject({ code: 1, stderr: expect.stringMatching(/Error: Planted\n +at /) });
 });
 
 test('a database from a newer version is refused and left untouched', async () => {
