@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { expect, test } from 'vitest';
@@ -76,6 +76,13 @@ test('an uncaught error in the server’s thread ends the process with its stack
   await writeFile(fault, "require('node:worker_threads').parentPort?.on('message', () => { throw Error('Planted') })");
   const server = await serve({ ...settings, NODE_OPTIONS: `--require ${JSON.stringify(fault)}` });
   expect(await server.stop()).toMatchObject({ code: 1, stderr: expect.stringMatching(/Error: Planted\n +at /) });
+});
+
+test('only its owner can read a new SQLite database', async () => {
+  const settings = await newStorage('');
+  await serve(settings);
+  for (const suffix of ['', '-wal', '-shm'])
+    expect((await stat(sqliteFileIn(settings.DATA_DIR) + suffix)).mode & 0o777).toBe(0o600);
 });
 
 test('a database from a newer version is refused and left untouched', async () => {

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteQueryCompiler, type SelectQueryNode, type SqliteStatement } from 'kysely';
@@ -51,10 +51,17 @@ function withFastRows(statement: Sqlite.Statement<[unknown[]], unknown[]>): Sqli
   };
 }
 
+/** SQLite would let everyone read a new file. Its journal files take this one's mode. */
+function privateFileIn(dataDir: string): string {
+  const file = sqliteFileIn(dataDir);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
+  return file;
+}
+
 /** Without a folder the database lives in memory. */
 export function connectSqlite(dataDir: string | undefined): Database {
-  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const sqlite = new Sqlite(dataDir ? sqliteFileIn(dataDir) : ':memory:', { timeout: BUSY_TIMEOUT_MS });
+  const sqlite = new Sqlite(dataDir ? privateFileIn(dataDir) : ':memory:', { timeout: BUSY_TIMEOUT_MS });
   sqlite.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
   sqlite.pragma(`cache_size = -${PAGE_CACHE_KB}`);
 
