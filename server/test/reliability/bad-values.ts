@@ -34,6 +34,8 @@ const CURSORS = [
   [0, 1e308, 'x'],
   [0, '\0', 'x'],
   ['2027-02-30', 'x'],
+  ['x', 'EUR', 1e308, 0],
+  ['x', '\0', -1, 0.5],
 ].map(encodeCursor);
 
 /** Values that a field of this JSON Schema should refuse, or that lie on the edge of what it takes. */

@@ -21,6 +21,7 @@ export const marketOperations = [
   row('POST /products', ANY_SELLER_CREATES, () => ({ body: { name: `Fruit ${randomUUID()}`, category: 'citrus' } })),
 
   row('GET /offers', ANY_MEMBER),
+  row('GET /offers', ANY_MEMBER, () => ({ query: { productId: 'apple' } })),
   row('GET /offers/mine', ANY_MEMBER),
   row('GET /market/stats', ANY_MEMBER),
   row('GET /offers/:id', SUPPLIER_AND_ITS_BUYERS, about(anOffer)),
