@@ -209,6 +209,10 @@ test('the sheet keeps to the supplier’s days and minimum, and turns pallets in
   const days = page.getByTestId('delivery-days').getByRole('checkbox');
   await expect(days).toHaveText(Array(5).fill(/Tue|Fri/));
   await expect(days.first()).toBeChecked();
+  await press(page, 'Later…');
+  const laterDay = page.getByLabel('Day of delivery');
+  const [deliveryDate] = await laterDay.selectOption({ index: 40 });
+  await expect(laterDay.getByRole('option').filter({ hasNotText: /Tue|Fri/ })).toHaveCount(0);
 
   await press(page, 'One less');
   await expect(shown(page, 'minimum is 10 packages')).toBeVisible();
@@ -219,6 +223,7 @@ test('the sheet keeps to the supplier’s days and minimum, and turns pallets in
   await expect(page.getByTestId('sheet-equivalent')).toHaveText('54 packages · 979.56 kg');
   await confirmButton(page).click();
   await expect(page.getByTestId('order-total')).toHaveText('€999.00');
+  expect(await ordersOf(buyer)).toMatchObject([{ deliveryDate }]);
 });
 
 test('a delivery on 12 January is on 12 January in Santiago too', async ({ server, open }) => {

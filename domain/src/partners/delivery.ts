@@ -30,9 +30,11 @@ export function listWeekdays(days: number[], nameOf: (weekday: number) => string
   return isRun ? `${nameOf(first)}–${nameOf(last)}` : days.map(nameOf).join(', ');
 }
 
-export function deliveryDayFrom(terms: Terms, date: string): string {
+function deliveryDayFrom(terms: Terms, date: string): string {
   return deliversOn(terms, date) ? date : deliveryDayFrom(terms, addDays(date, 1));
 }
+
+export const nextDeliveryDay = (terms: Terms, after: string): string => deliveryDayFrom(terms, addDays(after, 1));
 
 /** The first day for which a direct order can be placed now. */
 export function firstDeliveryDate({ terms, now, buyerTimeZone, supplierTimeZone }: DeliveryContext): string {

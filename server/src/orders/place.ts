@@ -1,8 +1,8 @@
-import { addDays, todayIn } from '@fruit/domain/dates';
+import { todayIn } from '@fruit/domain/dates';
 import type { OfferDetail } from '@fruit/domain/offers/schema';
 import type { OrderInput } from '@fruit/domain/orders/input';
 import type { Order } from '@fruit/domain/orders/schema';
-import { deliveryDayFrom, directOrderIssues } from '@fruit/domain/partners/delivery';
+import { directOrderIssues, nextDeliveryDay } from '@fruit/domain/partners/delivery';
 import { holdOfferForBuyer } from '../offers/market.queries';
 import { reserveStock } from '../offers/stock';
 import type { Actor } from '../platform/callers';
@@ -63,7 +63,7 @@ export async function orderFromOffer(
     link: { buyer_company_id: buyerCompanyId, supplier_company_id: supplierCompanyId, terms: toJsonText(terms) },
     goods: orderedGoodsOf(offer),
     pricePerPackage: wanted.pricePerPackage ?? offer.pricePerPackage,
-    deliveryDate: wanted.deliveryDate ?? deliveryDayFrom(terms, addDays(today, 1)),
+    deliveryDate: wanted.deliveryDate ?? nextDeliveryDay(terms, today),
   };
   return createOrder(tx, agreement, context);
 }
