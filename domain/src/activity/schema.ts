@@ -13,6 +13,7 @@ export const activityDetails = z.object({
   pricePerPackage: z.number().optional(),
   currency: z.string().optional(),
   deliveryDate: z.string().optional(),
+  deadline: z.string().optional(),
   text: z.string().optional(),
 });
 export type ActivityDetails = z.infer<typeof activityDetails>;

@@ -11,16 +11,16 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { currentLanguage } from '@/locales/i18n';
 import { makeStyles } from '@/styles/theme';
-import { formatDate, formatTime } from '@/utils/dates';
+import { formatDate, formatDateTime, formatTime } from '@/utils/dates';
 import { formatUnitPrice } from '@/utils/numbers';
 
 const ICONS = { link: 'handshake', order: 'receipt-long', thread: 'forum', tender: 'gavel' } as const;
 
 export function ActivityRow({ item }: { item: ActivityItem }) {
-  const { t } = useTranslation(['activity', 'common']);
+  const { t } = useTranslation(['activity', 'common', 'tenders']);
   const styles = useStyles();
   const language = currentLanguage();
-  const { partnerName, orderNumber, productNames, packages, pricePerPackage, currency, deliveryDate, text } =
+  const { partnerName, orderNumber, productNames, packages, pricePerPackage, currency, deliveryDate, deadline, text } =
     item.details;
   const facts = [
     productNames?.[language],
@@ -44,6 +44,11 @@ export function ActivityRow({ item }: { item: ActivityItem }) {
             {facts.join(' · ')}
           </AppText>
         )}
+        {deadline ? (
+          <AppText variant="small" color="secondary">
+            {t('tenders:card.deadline', { deadline: formatDateTime(deadline) })}
+          </AppText>
+        ) : null}
         {text ? (
           <AppText variant="small" color="secondary" numberOfLines={2}>
             {text}

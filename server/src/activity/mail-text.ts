@@ -11,6 +11,7 @@ const WORDS = {
   packages: { en: 'Packages:', fr: 'Colis :', es: 'Cajas:' },
   price: { en: 'Price per package:', fr: 'Prix au colis :', es: 'Precio por caja:' },
   delivery: { en: 'Delivery:', fr: 'Livraison :', es: 'Entrega:' },
+  deadline: { en: 'Deadline for bids:', fr: 'Date limite de réponse :', es: 'Plazo para pujar:' },
   note: { en: 'Their message:', fr: 'Leur message :', es: 'Su mensaje:' },
   open: { en: 'Open it in Fruit Wholesale:', fr: 'Ouvrir dans Fruit Wholesale :', es: 'Abrir en Fruit Wholesale:' },
   optOut: {
@@ -20,8 +21,23 @@ const WORDS = {
   },
 } satisfies Record<string, Translated>;
 
-export function activityMail(row: ActivityRow, to: string, language: Language, publicUrl: string): Mail {
-  const { partnerName, orderNumber, productNames, packages, pricePerPackage, currency, deliveryDate, text } =
+const MOMENT = {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+} as const;
+
+interface Reader {
+  email: string;
+  language: Language;
+  timeZone: string;
+}
+
+export function activityMail(row: ActivityRow, { email, language, timeZone }: Reader, publicUrl: string): Mail {
+  const { partnerName, orderNumber, productNames, packages, pricePerPackage, currency, deliveryDate, deadline, text } =
     fromJsonText(row.details);
   const money = { style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 2 } as const;
   const facts = [
@@ -33,6 +49,7 @@ export function activityMail(row: ActivityRow, to: string, language: Language, p
       WORDS.delivery,
       deliveryDate && new Date(deliveryDate).toLocaleDateString(language, { dateStyle: 'full', timeZone: 'UTC' }),
     ],
+    [WORDS.deadline, deadline && new Date(deadline).toLocaleString(language, { ...MOMENT, timeZone })],
     // On one line, so that a partner's words cannot pass for ours.
     [WORDS.note, text?.replace(/\s+/g, ' ')],
   ] as const;
@@ -46,7 +63,7 @@ export function activityMail(row: ActivityRow, to: string, language: Language, p
     WORDS.optOut[language],
   ];
   return {
-    to,
+    to: email,
     subject: orderNumber ? `${headline} (${orderNumber})` : headline,
     text: `${paragraphs.filter(Boolean).join('\n\n')}\n`,
   };

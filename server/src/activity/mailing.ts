@@ -13,7 +13,8 @@ const findReaders = (db: Db, companyIds: string[]) =>
   db
     .selectFrom('members')
     .innerJoin('people', 'people.email', 'members.email')
-    .select(['members.email', 'company_id', 'role', 'language'])
+    .innerJoin('companies', 'companies.id', 'members.company_id')
+    .select(['members.email', 'company_id', 'role', 'language', 'time_zone as timeZone'])
     .where(isAmong(db, 'company_id', companyIds))
     .where('active', '=', 1)
     .where('mail_notifications', '=', 1)
@@ -40,7 +41,7 @@ async function queueMails(tx: Tx, ids: string[]): Promise<void> {
     (readers.get(item.company_id) ?? [])
       // Only an admin can answer a link request.
       .filter(({ role }) => mayActAs(role, item.kind === 'linkRequested' ? 'admin' : item.side))
-      .map(({ email, language }) => activityMail(item, email, language, tx.services.publicUrl())),
+      .map((reader) => activityMail(item, reader, tx.services.publicUrl())),
   );
   await tx.services.mailer.queue(tx, mails);
 }

@@ -52,7 +52,7 @@ export async function saveTender(tx: Tx, actor: Actor, input: TenderInput, id = 
   const tender = await readAs(tx, 'buyer', actor, id);
   const invited = isLaunch ? tender.invitedSupplierIds : [];
   announce(tx, tender, invited);
-  await notifySuppliers(tx, tender, invited, 'tenderInvitation');
+  await notifySuppliers(tx, tender, invited, 'tenderInvitation', { deadline: tender.deadline });
   return tender;
 }
 

@@ -29,6 +29,18 @@ describe('launching a tender', () => {
     expect((await buyer.ok.get('/market/stats')).openTenders).toBe(0);
   });
 
+  it('tells a supplier the deadline, by mail in its own time zone', async () => {
+    const [buyer, supplier] = [await world.company(), await world.company({ timeZone: 'America/Lima' })];
+    await world.link(buyer, supplier);
+    const deadline = `${world.dateIn(2)}T14:30:00.000Z`;
+    await buyer.ok.post('/tenders', tenderFields(world, [supplier], { deadline }));
+    await world.runJobs();
+    expect((await supplier.all('/activity'))[0].details).toMatchObject({ deadline });
+    await expect
+      .poll(async () => (await world.mailsTo(supplier.email)).map(({ text }) => text).join())
+      .toMatch(/Deadline for bids: .* 9:30\sAM GMT-5/);
+  });
+
   it('refuses each broken rule beside its field', async () => {
     const { buyer, supplier } = await world.pair();
     const stranger = await world.company();
