@@ -30,7 +30,7 @@ export default {
     qualityClass: 'Catégorie de qualité',
     organic: 'Bio',
     variety: 'Variété',
-    packaging: 'Conditionnement',
+    packaging: 'Emballage',
     netWeight: 'Poids net',
     packagesPerPallet: 'Colis par palette',
     available: 'Disponible',
