@@ -4,7 +4,12 @@ import type { ChartSpec } from './ChartCanvas';
 import { Loading } from './Loading';
 
 // Offline, the chart's code may be out of reach; the screen around it must survive that.
-const ChartCanvas = lazy(() => import('./ChartCanvas').catch(() => ({ default: () => <View /> })));
+const ChartCanvas = lazy(() =>
+  import('./drawings').then(
+    (drawings) => ({ default: drawings.ChartCanvas }),
+    () => ({ default: () => <View /> }),
+  ),
+);
 
 /** A line or bar chart as wide as its parent. The chart library loads on first use. */
 export function Chart({ height = 200, ...spec }: ChartSpec & { height?: number }) {

@@ -22,7 +22,7 @@ function paddedRange(values: number[]): [number, number] {
   return [Math.max(0, low - margin), high + margin];
 }
 
-export default function ChartCanvas(props: ChartSpec & { width: number; height: number }) {
+export function ChartCanvas(props: ChartSpec & { width: number; height: number }) {
   const { kind, label, points, formatY, formatDate, stepped, levels = [], width, height } = props;
   const { colors, fonts } = useTheme();
   const shared = {

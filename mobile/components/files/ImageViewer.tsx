@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from '@/styles/theme';
+import { Picture } from './Picture';
 
 interface ImageViewerProps {
   uri: string;
@@ -24,15 +24,11 @@ export function ImageViewer({ uri, label, zoom, onFailure }: ImageViewerProps) {
     >
       <ScrollView>
         <ScrollView horizontal>
-          <Image
-            testID="image-viewer"
-            source={{ uri }}
-            accessibilityLabel={label}
-            contentFit="contain"
-            // The library's own cache would outlast a sign-out.
-            cachePolicy="none"
-            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            onError={onFailure}
+          <Picture
+            uri={uri}
+            label={label}
+            onLoad={setAspectRatio}
+            onFailure={onFailure}
             style={{ width: width * zoom, aspectRatio, backgroundColor: colors.paper }}
           />
         </ScrollView>

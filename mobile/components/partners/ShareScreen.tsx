@@ -14,7 +14,7 @@ import { useOnline } from '@/stores/connection';
 import { makeStyles, useTheme } from '@/styles/theme';
 import { InviteeSide } from './InviteeSide';
 
-const QRCode = lazy(() => import('react-native-qrcode-svg'));
+const QRCode = lazy(() => import('@/components/data/drawings').then((drawings) => ({ default: drawings.QRCode })));
 
 const CODE_SIZE = 216;
 
