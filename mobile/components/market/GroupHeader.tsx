@@ -78,7 +78,7 @@ const useStyles = makeStyles(({ colors, space, sizes, radius }) => ({
     gap: space.sm,
     paddingLeft: space.md,
     paddingRight: space.xs,
-    paddingVertical: 6,
+    paddingBlock: 6,
   },
   text: { flex: 1 },
   star: {

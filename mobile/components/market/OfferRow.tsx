@@ -62,7 +62,7 @@ const useStyles = makeStyles(({ colors, space, sizes, radius }) => ({
   },
   best: { backgroundColor: colors.accentTint, boxShadow: `inset 4px 0 0 ${colors.accent}` },
   changed: { backgroundColor: colors.changed },
-  facts: { flex: 1, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: 6 },
+  facts: { flex: 1, paddingLeft: space.lg, paddingRight: space.xs, paddingBlock: 6 },
   disc: { padding: space.sm, borderRadius: radius.round, backgroundColor: colors.tones.accent.tint },
   order: {
     width: sizes.target,

@@ -1,10 +1,10 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { memo } from 'react';
 import { useTheme } from '@/styles/theme';
 import { resolveTextColor, type TextColor } from './AppText';
 import { PlainGlyph } from './PlainText';
 
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -19,5 +19,5 @@ interface IconProps {
 export const Icon = memo(function Icon({ name, size = 20, color = 'accent' }: IconProps) {
   const { colors } = useTheme();
   const tint = color === 'accent' ? colors.accent : resolveTextColor(colors, color);
-  return <PlainGlyph glyph={String.fromCodePoint(glyphs[name])} size={size} color={tint} />;
+  return <PlainGlyph glyph={String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))} size={size} color={tint} />;
 });

@@ -1,19 +1,21 @@
 import { useState, type CSSProperties, type ReactNode, type Ref } from 'react';
-import { makeStyles } from '@/styles/theme';
-import { domStyles } from './dom-styles';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '@/styles/theme';
 import type { PlainBoxProps, PlainButtonProps } from './plain';
+import classes from './plain.module.css';
+
+const toCss = (style: PlainBoxProps['style']) => StyleSheet.flatten(style) as CSSProperties;
 
 export function PlainBox({ style, testID, children }: PlainBoxProps) {
-  const styles = useStyles();
   return (
-    <div data-testid={testID} {...domStyles([styles.box, style])}>
+    <div data-testid={testID} className={classes.box} style={toCss(style)}>
       {children}
     </div>
   );
 }
 
 export function PlainButton({ label, expanded, disabled, onPress, style, children }: PlainButtonProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const [pressed, setPressed] = useState(false);
   const release = () => setPressed(false);
   return (
@@ -28,7 +30,8 @@ export function PlainButton({ label, expanded, disabled, onPress, style, childre
       onPointerUp={release}
       onPointerLeave={release}
       onPointerCancel={release}
-      {...domStyles([styles.box, styles.button, style, disabled ? styles.disabled : pressed && styles.pressed])}
+      className={classes.box}
+      style={toCss(pressed && !disabled ? [style, { backgroundColor: colors.pressed }] : style)}
     >
       {children}
     </button>
@@ -43,25 +46,8 @@ interface PlainCellProps {
 
 export function PlainCell({ ref, style, children }: PlainCellProps) {
   return (
-    <div ref={ref} style={{ display: 'flex', ...style }}>
+    <div ref={ref} className={classes.box} style={style}>
       {children}
     </div>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  // What react-native-web gives every View.
-  box: {
-    display: 'flex',
-    flexDirection: 'column',
-    alignItems: 'stretch',
-    flexShrink: 0,
-    minWidth: 0,
-    boxSizing: 'border-box',
-    borderWidth: 0,
-    borderStyle: 'solid',
-  },
-  button: { padding: 0, backgroundColor: 'transparent', cursor: 'pointer' },
-  pressed: { backgroundColor: colors.pressed },
-  disabled: { opacity: 0.45, cursor: 'auto' },
-}));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { FontWeight, TextVariant } from '@/styles/tokens';
 import type { TextColor } from './AppText';
@@ -21,8 +21,11 @@ export interface PlainGlyphProps {
   color: string;
 }
 
+/** On the web it goes to the browser as it is, so it may hold only what CSS has too. */
+type PlainStyle = ViewStyle & { [Key in Exclude<keyof ViewStyle, keyof CSSProperties>]?: never };
+
 export interface PlainBoxProps {
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<PlainStyle>;
   testID?: string;
   children?: ReactNode;
 }
