@@ -73,12 +73,17 @@ export const buyerPrice = (listPrice: number, lens: Pick<Lens, 'adjustment_basis
 
 export const versionFor = (offer: Pick<OfferRow, 'version'>, lens: Lens): number => offer.version + lens.link_version;
 
-let lastName = { name: '', text: '""' };
+const MAX_KEPT_NAMES = 10_000;
+const nameTexts = new Map<string, string>();
 
-/** A page repeats a supplier's name in offer after offer, and escaping it each time would be a tenth of its cost. */
+/** Escaping the supplier's name for each offer would be a tenth of a page's cost. */
 function nameText(name: string): string {
-  if (name !== lastName.name) lastName = { name, text: toAsciiJsonText(name) };
-  return lastName.text;
+  const known = nameTexts.get(name);
+  if (known) return known;
+  if (nameTexts.size >= MAX_KEPT_NAMES) nameTexts.clear();
+  const text = toAsciiJsonText(name);
+  nameTexts.set(name, text);
+  return text;
 }
 
 /** The only way in which an offer reaches a buyer, be it in a list, an event or an order. Never give it a draft. */
