@@ -24,8 +24,13 @@ function requireOtherAdmin(team: MemberRow[], uid: string): void {
 }
 
 /** Or a member could get back what was taken away, through a second address. */
-const revokeInvitesBy = (tx: Tx, member: MemberRow) =>
-  revokePending(tx.db, member.company_id).where('invited_by', '=', member.id);
+function revokeInvitesBy(tx: Tx, member: MemberRow) {
+  return revokePending(tx.db, member.company_id).where((invite) => {
+    const isTheirs = invite('invited_by', '=', member.id);
+    // One whose sender was not recorded may be any admin's.
+    return member.role === 'admin' ? isTheirs.or('invited_by', 'is', null) : isTheirs;
+  });
+}
 
 export const announceTeam = (tx: Tx, companyId: string): void =>
   tx.emit([companyId], 'company:updated', { id: companyId });

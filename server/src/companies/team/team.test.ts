@@ -157,6 +157,18 @@ describe('the last admin', () => {
   });
 });
 
+it('revokes an invitation with no recorded sender when an admin is removed', async () => {
+  const founder = await world.company();
+  const [admin, buyer] = [await world.colleague(founder, 'admin'), await world.colleague(founder, 'buyer')];
+  const invite = await admin.ok.post('/invites', { email: newEmail(), role: 'admin' });
+  await world.services.db.updateTable('invites').set({ invited_by: null }).where('id', '=', invite.id).execute();
+
+  await founder.ok.delete(`/members/${buyer.uid}`);
+  expect(await founder.all('/invites')).toEqual([invite]);
+  await founder.ok.delete(`/members/${admin.uid}`);
+  expect(await founder.all('/invites')).toEqual([]);
+});
+
 it('revokes the invitations of a removed admin, and those for admins of a demoted one', async () => {
   const founder = await world.company();
   const [removed, demoted] = [await world.colleague(founder, 'admin'), await world.colleague(founder, 'admin')];
