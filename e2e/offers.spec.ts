@@ -159,6 +159,7 @@ test('quick edit takes a column of prices from the keyboard, far past the screen
     await page.keyboard.type(`13,${10 + index}`);
     for (const key of index % 2 === 0 ? ['Enter'] : ['Tab', 'Tab']) await page.keyboard.press(key);
   }
+  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
   await field(page, 'Price of Orange Lot 159 3').focus();
   for (let stops = 0; stops < 80; stops++) await page.keyboard.press('Shift+Tab');
   await expect(field(page, 'Price of Orange Lot 119 3')).toBeFocused();

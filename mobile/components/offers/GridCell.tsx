@@ -36,7 +36,9 @@ export function GridCell({ offerId, column, label, current, typed, invalid, focu
     const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
     const toColumn = shiftKey ? 'availablePackages' : 'pricePerPackage';
     if (key !== 'Tab' || column === toColumn) return;
-    if (focus.move(shiftKey ? -1 : 1, offerId, column, toColumn)) event.preventDefault();
+    const step = shiftKey ? -1 : 1;
+    if (focus.move(step, offerId, column, toColumn)) event.preventDefault();
+    else focus.leave(step);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DataList } from '@/components/data/DataList';
 import { FormActions } from '@/components/form/FormActions';
@@ -38,7 +39,7 @@ export function QuickEdit() {
   const { t } = useTranslation('offers');
   const styles = useStyles();
   const state = useQuickEdit();
-  const { listRef, focus } = useGridFocus();
+  const { listRef, startRef, endRef, focus } = useGridFocus();
   const empty = state.search ? 'noMatch' : 'grid.empty';
   return (
     <Screen title={t('grid.title')} scroll={false} width="narrow" footer={<SaveBar {...state} />}>
@@ -69,6 +70,7 @@ export function QuickEdit() {
           ))}
         </Row>
       </Stack>
+      <View ref={startRef} tabIndex={-1} />
       <DataList
         flush
         hideRefreshButton
@@ -80,6 +82,7 @@ export function QuickEdit() {
         empty={{ icon: 'sell', title: t(`${empty}.title`), message: t(`${empty}.message`) }}
         listProps={{ ref: listRef, drawDistance: DRAW_DISTANCE }}
       />
+      <View ref={endRef} tabIndex={-1} />
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
 import type { OwnOffer } from '@fruit/domain/offers/schema';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInput, View } from 'react-native';
 import type { GridColumn } from '@/utils/quick-edit';
 
 /** Moves the focus through a virtualized grid, in which the next row may not be drawn yet. */
 export function useGridFocus() {
   const listRef = useRef<FlashListRef<OwnOffer>>(null);
+  const startRef = useRef<View>(null);
+  const endRef = useRef<View>(null);
   const inputs = useRef(new Map<string, TextInput>());
   const awaited = useRef<string>(undefined);
 
@@ -37,10 +39,12 @@ export function useGridFocus() {
         listRef.current?.scrollToOffset({ offset: top, animated: false });
         return true;
       },
+      /** Puts the focus just outside the grid, for a Tab to go on from there. */
+      leave: (step: 1 | -1) => (step === 1 ? endRef : startRef).current?.focus(),
     }),
     [],
   );
-  return { listRef, focus };
+  return { listRef, startRef, endRef, focus };
 }
 
 export type GridFocus = ReturnType<typeof useGridFocus>['focus'];
