@@ -52,15 +52,20 @@ export function connectPeers({ pool, isConnectionLost, onConnectionError, onGap 
 
   async function connectListener() {
     const listener = new pg.Client(pool.options).on('error', onConnectionError);
-    await listener.connect();
-    await listener.query(`listen "${CHANNEL}"`);
+    try {
+      await listener.connect();
+      await listener.query(`listen "${CHANNEL}"`);
+    } catch (error) {
+      if (!isClosing) throw error;
+    }
     if (isClosing) {
       // The adapter would answer a failure by connecting again, so after shutdown it gets no answer.
       await listener.end();
       return new Promise(() => undefined);
     }
     onGap();
-    return Object.assign(listener, { release: () => void listener.end() });
+    // The adapter's own LISTEN is answered at once: closed while it waits for one, it leaves the connection open.
+    return Object.assign(listener, { query: () => Promise.resolve(), release: () => void listener.end() });
   }
 
   const poolForAdapter = { query, connect: connectListener } as unknown as pg.Pool;
