@@ -1,6 +1,6 @@
+import { remembering } from '@fruit/domain/remembering';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from '@/styles/tokens';
-import { remembering } from '@/utils/remembering';
 
 interface StackProps extends ViewProps {
   gap?: Space;

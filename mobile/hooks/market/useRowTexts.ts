@@ -1,8 +1,8 @@
+import { remembering } from '@fruit/domain/remembering';
 import type { PriceUnit } from '@fruit/domain/units';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '@/locales/i18n';
 import { formatNumber } from '@/utils/numbers';
-import { remembering } from '@/utils/remembering';
 
 const BLANK = '\0';
 

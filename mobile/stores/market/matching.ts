@@ -1,8 +1,8 @@
 import { nameWords, spellingsOf, stemmedWords } from '@fruit/domain/catalog/names';
 import type { Product } from '@fruit/domain/catalog/schema';
 import type { Offer } from '@fruit/domain/offers/schema';
+import { remembering } from '@fruit/domain/remembering';
 import { fold } from '@fruit/domain/text';
-import { remembering } from '@/utils/remembering';
 import type { OffersByProduct } from './book';
 
 export const NO_FILTERS = {

@@ -2,6 +2,7 @@ import { toTimestamp } from '@fruit/domain/dates';
 import { adjustPrice, fromGrams, fromHundredths } from '@fruit/domain/money';
 import type { Offer, OwnOffer } from '@fruit/domain/offers/schema';
 import type { OfferStatus } from '@fruit/domain/offers/status';
+import { remembering } from '@fruit/domain/remembering';
 import type { OfferRow } from '../platform/database/tables/offers';
 import type { LinkRow } from '../platform/database/tables/partners';
 import { digestOf } from '../platform/ids';
@@ -74,17 +75,9 @@ export const buyerPrice = (listPrice: number, lens: Pick<Lens, 'adjustment_basis
 export const versionFor = (offer: Pick<OfferRow, 'version'>, lens: Lens): number => offer.version + lens.link_version;
 
 const MAX_KEPT_NAMES = 10_000;
-const nameTexts = new Map<string, string>();
 
 /** Escaping the supplier's name for each offer would be a tenth of a page's cost. */
-function nameText(name: string): string {
-  const known = nameTexts.get(name);
-  if (known) return known;
-  if (nameTexts.size >= MAX_KEPT_NAMES) nameTexts.clear();
-  const text = toAsciiJsonText(name);
-  nameTexts.set(name, text);
-  return text;
-}
+const nameText = remembering(toAsciiJsonText<string>, MAX_KEPT_NAMES);
 
 /** The only way in which an offer reaches a buyer, be it in a list, an event or an order. Never give it a draft. */
 export function buyerOfferText(offer: ListedOffer, lens: Lens, status: OfferStatus): JsonText<Offer> {

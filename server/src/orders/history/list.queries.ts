@@ -4,10 +4,12 @@ import { MAX_PAGE_SIZE } from '@fruit/domain/limits';
 import type { OrderFilters } from '@fruit/domain/orders/history';
 import { statusesIn } from '@fruit/domain/orders/history-rules';
 import type { OrderStatus } from '@fruit/domain/orders/status';
+import { remembering } from '@fruit/domain/remembering';
 import { compareKeys } from '@fruit/domain/text';
 import { sql, type SqlBool } from 'kysely';
 import { prepare } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
+import { fromJsonText, toJsonText, type JsonText } from '../../platform/json-text';
 import { ORDER_COLUMNS, type PresentedOrderRow } from '../present';
 import { runOf, scopeOf, sidesIn, wholeRunOf, type ScopeShape, type ScopeValues } from './scope';
 
@@ -51,15 +53,7 @@ const preparePage = (shape: PageShape) =>
       .select(ORDER_COLUMNS.map((name) => `orders.${name}` as const));
   });
 
-const pageQueries = new Map<string, ReturnType<typeof preparePage>>();
-
-function pageQueryFor(shape: PageShape) {
-  if (pageQueries.size >= MAX_CACHED_QUERIES) pageQueries.clear();
-  const name = JSON.stringify(shape);
-  const query = pageQueries.get(name) ?? preparePage(shape);
-  pageQueries.set(name, query);
-  return query;
-}
+const pageQueryFor = remembering((shape: JsonText<PageShape>) => preparePage(fromJsonText(shape)), MAX_CACHED_QUERIES);
 
 /** Up to `count` orders that come after `after`, latest delivery date first. */
 export async function findOrders(
@@ -73,7 +67,8 @@ export async function findOrders(
   const { shape, values } = scopeOf(companyId, filters);
   const [beforeDate, beforeId] = after && after[0] <= values.to ? after : [values.to, AFTER_EVERY_ID];
   const runLength = RUN_LENGTHS.find((length) => length >= count) ?? MAX_PAGE_SIZE + 1;
-  const rows = await pageQueryFor({ ...shape, runs, runLength })(db, { ...values, beforeDate, beforeId, count });
+  const selectPage = pageQueryFor(toJsonText({ ...shape, runs, runLength }));
+  const rows = await selectPage(db, { ...values, beforeDate, beforeId, count });
   return rows.sort((a, b) => compareKeys(b.delivery_date, a.delivery_date) || compareKeys(b.id, a.id));
 }
 

@@ -1,5 +1,6 @@
 import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { remembering } from '@fruit/domain/remembering';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteQueryCompiler, type SelectQueryNode, type SqliteStatement } from 'kysely';
 import { groupCommits } from './group-commit';
@@ -65,16 +66,13 @@ export function connectSqlite(dataDir: string | undefined): Database {
   sqlite.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
   sqlite.pragma(`cache_size = -${PAGE_CACHE_KB}`);
 
-  const statements = new Map<string, SqliteStatement>();
-  const prepare = (sql: string): SqliteStatement => {
+  const statementFor = remembering((sql: string) => withFastRows(sqlite.prepare(sql)), MAX_CACHED_STATEMENTS);
+  function prepare(sql: string): SqliteStatement {
     // On a full disk SQLite rolls back by itself, and refusing a second rollback would hide that cause.
-    if (sql === 'rollback' && !sqlite.inTransaction) return prepare('select 1');
-    if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
+    if (sql === 'rollback' && !sqlite.inTransaction) return statementFor('select 1');
     // A deferred transaction that later writes fails at once if another process wrote meanwhile.
-    const statement = statements.get(sql) ?? withFastRows(sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql));
-    statements.set(sql, statement);
-    return statement;
-  };
+    return statementFor(sql === 'begin' ? 'begin immediate' : sql);
+  }
 
   const db = new Kysely<Tables>({
     dialect: new LocklessDialect({ database: { prepare, close: () => sqlite.close() } }),
