@@ -120,6 +120,18 @@ test('My offers searches, filters, follows orders, and duplicates and deletes', 
   await expect(page.getByTestId('order-card')).toContainText('Navelina');
 });
 
+test('an offer that expires while its form is open is saved, and said to have expired', async ({ server, open }) => {
+  const supplier = await newSupplier(server);
+  const offer = await publishOffer(supplier);
+  const page = await open(supplier, `/offers/edit/${offer.id}`);
+  await field(page, 'Price per package').fill('13');
+  await supplier.patch(`/offers/${offer.id}`, { validUntil: new Date(Date.now() + 2000).toISOString() });
+  await expect.poll(() => stored(supplier, offer)).toMatchObject({ expired: true });
+  await press(page, 'Save');
+  await expect(page.getByTestId('toast')).toContainText('the offer expired meanwhile');
+  expect(await stored(supplier, offer)).toMatchObject({ pricePerPackage: 13, expired: true });
+});
+
 test('selected offers are renewed and paused together', async ({ server, open }) => {
   const supplier = await newSupplier(server);
   const validUntil = new Date(Date.now() + 2000).toISOString();

@@ -61,7 +61,8 @@ export function useOfferForm({ offer, original }: OfferFormSource) {
     onSuccess: (saved) => {
       rememberOwnOffers([saved]);
       const isNewlyLive = saved.status === 'live' && opened.current?.status !== 'live';
-      showToast(t(saved.status === 'draft' ? 'done.draft' : isNewlyLive ? 'done.publish' : 'done.save'));
+      if (saved.expired) showToast(t('done.saveExpired'), 'danger');
+      else showToast(t(saved.status === 'draft' ? 'done.draft' : isNewlyLive ? 'done.publish' : 'done.save'));
     },
     leave: goBack,
     onError: (error) => {

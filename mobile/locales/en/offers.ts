@@ -52,6 +52,7 @@ export default {
     delete: 'Offer deleted',
     publish: 'Offer published',
     save: 'Offer saved',
+    saveExpired: 'Saved, but the offer expired meanwhile. Renew it to show it to buyers.',
     draft: 'Draft saved',
   },
   remove: {

@@ -54,6 +54,7 @@ export default {
     delete: 'Oferta eliminada',
     publish: 'Oferta publicada',
     save: 'Oferta guardada',
+    saveExpired: 'Guardada, pero la oferta ha caducado mientras tanto. Renuévela para que la vean los compradores.',
     draft: 'Borrador guardado',
   },
   remove: {

@@ -54,6 +54,7 @@ export default {
     delete: 'Offre supprimée',
     publish: 'Offre publiée',
     save: 'Offre enregistrée',
+    saveExpired: 'Enregistrée, mais l’offre a expiré entre-temps. Prolongez-la pour que les acheteurs la voient.',
     draft: 'Brouillon enregistré',
   },
   remove: {
