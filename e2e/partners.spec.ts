@@ -4,6 +4,7 @@ import {
   moveOrder,
   newAddress,
   newBuyer,
+  newColleague,
   newSupplier,
   placeOrder,
   publishOffer,
@@ -269,6 +270,13 @@ test('a partner’s page adds up the trade, and leads to that partner’s offers
     .getByRole('button', { name: /Orders/ })
     .click();
   await expect(visible(page, 'order-card')).toHaveCount(2);
+});
+
+test('a member of the selling side is told why a supplier’s lists do not open', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const page = await open(await newColleague(buyer, 'supplier'), `/partners/${supplier.company.id}?side=buyer`);
+  await expect(page.getByRole('button', { name: /Live offers/ })).toBeDisabled();
+  await expect(page.getByTestId('partner-trade')).toContainText('Only admins and members on the buying side');
 });
 
 test('signing in without the mailed link still opens the invitation', async ({ server, open }) => {

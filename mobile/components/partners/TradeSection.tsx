@@ -84,6 +84,11 @@ export function TradeSection({ link }: { link: PartnerLink }) {
           router.dismissTo(`/${side}/orders?partnerId=${partner.id}&tab=${trade?.openOrders ? 'open' : 'finished'}`)
         }
       />
+      {!hasTabs && (
+        <AppText variant="caption" color="secondary">
+          {t(`page.listsClosed.${side}`)}
+        </AppText>
+      )}
       {lastOrder && (
         <MenuRow
           icon="history"

@@ -211,6 +211,10 @@ export default {
       supplier: 'Sales',
     },
     totalsHint: 'Volume and amounts count finished orders.',
+    listsClosed: {
+      buyer: 'Only admins and members on the buying side can open these lists.',
+      supplier: 'Only admins and members on the selling side can open these lists.',
+    },
     confirmed: 'Orders confirmed',
     lastOrder: 'Last order',
     lastOrderFor: '{{number}}, for {{date}}',

@@ -214,6 +214,10 @@ export default {
       supplier: 'Ventas',
     },
     totalsHint: 'El volumen y los importes cuentan los pedidos finalizados.',
+    listsClosed: {
+      buyer: 'Solo los administradores y los compradores pueden abrir estas listas.',
+      supplier: 'Solo los administradores y los vendedores pueden abrir estas listas.',
+    },
     confirmed: 'Pedidos confirmados',
     lastOrder: 'Último pedido',
     lastOrderFor: '{{number}}, para el {{date}}',

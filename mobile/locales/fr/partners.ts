@@ -215,6 +215,10 @@ export default {
       supplier: 'Ventes',
     },
     totalsHint: 'Le volume et les montants comptent les commandes terminées.',
+    listsClosed: {
+      buyer: 'Seuls les administrateurs et les acheteurs peuvent ouvrir ces listes.',
+      supplier: 'Seuls les administrateurs et les vendeurs peuvent ouvrir ces listes.',
+    },
     confirmed: 'Commandes confirmées',
     lastOrder: 'Dernière commande',
     lastOrderFor: '{{number}}, pour le {{date}}',
