@@ -1,5 +1,6 @@
-import { linkedPair, publishOffer } from './support/actors';
-import { expect, shown, test } from './support/test';
+import { linkedPair, moveOrder, placeOrder, publishOffer } from './support/actors';
+import { cards, finish } from './support/order-screens';
+import { expect, openTab, shown, test } from './support/test';
 
 test.beforeEach(({ allowConsoleErrors }) => allowConsoleErrors(/ERR_FAILED/, /WebSocket/));
 
@@ -14,6 +15,9 @@ async function restartWithoutServer(page) {
   await page.reload();
   return () => (isDown = false);
 }
+
+const untilKept = (page, ...texts) =>
+  page.waitForFunction((wanted) => wanted.every((text) => JSON.stringify(localStorage).includes(text)), texts);
 
 function importOffers(supplier, product, count) {
   const rows = Array.from({ length: count }, (_, n) => `${product}-${n},${product},ES,10,80,${10 + n},50`);
@@ -33,6 +37,48 @@ test('a cold start without the server shows the last market', async ({ server, o
   await expect(page.getByTestId('offer-price')).toHaveText(['€1.20/kg']);
   await expect(page.getByRole('button', { name: /^Order from/ })).toBeDisabled();
   await expect(shown(page, 'Partial copy')).toHaveCount(0);
+});
+
+test('a buyer who only ever opened Market finds its orders and supplier cards too', async ({ server, open }) => {
+  const pair = await linkedPair(server);
+  const { buyer, supplier } = pair;
+  const offer = await publishOffer(supplier);
+  await buyer.put(`/supplier-cards/${supplier.company.id}`, { contacts: [{ name: 'Ana Ruiz' }], strategy: {} });
+  const first = await placeOrder(buyer, offer, { reference: 'PO-first' });
+  const page = await open(buyer);
+  await untilKept(page, 'PO-first', 'Ana Ruiz', ':partner-links');
+
+  await finish(pair, first, { acceptedPackages: 19, note: 'One carton crushed' });
+  await placeOrder(buyer, offer, { reference: 'PO-second' });
+  await untilKept(page, 'One carton crushed', 'PO-second');
+
+  await restartWithoutServer(page);
+  await openTab(page, 'Suppliers');
+  await expect(shown(page, 'Ana Ruiz')).toBeVisible();
+  await openTab(page, 'Orders');
+  await expect(cards(page)).toHaveText([/PO-second/]);
+  await openTab(page, 'Finished');
+  await expect(cards(page)).toHaveText([/PO-first/]);
+});
+
+test('a start that reads only the latest finished orders keeps the older ones', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const offer = await publishOffer(supplier);
+  const cancelled = async (reference, note?) =>
+    moveOrder(buyer, await placeOrder(buyer, offer, { packages: 1, reference }), 'cancelled', { note });
+  for (let n = 0; n < 40; n++) await cancelled(`PO-${n}.`);
+  const page = await open(buyer, '/buyer/orders?tab=finished');
+  await untilKept(page, 'PO-0.');
+  await page.goto('/buyer/market');
+  await expect(page.getByTestId('offer-price')).toBeVisible();
+  await cancelled('PO-latest', 'Ordered twice');
+  await untilKept(page, 'Ordered twice');
+
+  await restartWithoutServer(page);
+  await openTab(page, 'Orders');
+  await openTab(page, 'Finished');
+  await page.getByRole('searchbox').fill('PO-0.');
+  await expect(cards(page).filter({ hasText: 'PO-0.' })).toBeVisible();
 });
 
 test('a market too large for the device says that its copy is partial, until the server is back', async ({

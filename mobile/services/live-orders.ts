@@ -23,6 +23,7 @@ export const orderKeys = {
   latest: (filters: OrderFilters) => [...ALL, 'latest', filters],
   exportSize: (filters: OrderFilters) => [...ALL, 'export-size', filters],
   pages: (filters: OrderFilters) => [...PAGES, filters],
+  latestFinished: (side: Side) => [...HISTORY, 'latest', side],
   summary: (filters: OrderFilters) => [...HISTORY, 'summary', filters],
   received: (productId: string) => [...HISTORY, 'received', productId],
 };

@@ -52,14 +52,25 @@ async function change(update: (kept: Kept) => Partial<Kept>): Promise<void> {
   copy.save(() => useKeptOrders.getState().kept);
 }
 
-/** `orders` come most needed first. */
-export function keepList(name: ListName, { orders, updatedAt, partial }: KeptList): void {
-  const list = {
-    orders: orders.slice(0, ORDERS_PER_LIST),
-    updatedAt,
-    partial: partial || orders.length > ORDERS_PER_LIST,
-  };
-  void change(({ lists }) => ({ lists: { ...lists, [name]: list } }));
+const fitted = ({ orders, updatedAt, partial }: KeptList): KeptList => ({
+  orders: orders.slice(0, ORDERS_PER_LIST),
+  updatedAt,
+  partial: partial || orders.length > ORDERS_PER_LIST,
+});
+
+/** The orders come most needed first. */
+export function keepOpen(side: Side, list: KeptList): void {
+  void change(({ lists }) => ({ lists: { ...lists, [`${side}-open`]: fitted(list) } }));
+}
+
+/** Takes the top of the list. A finished order never changes, so those kept from further down stay. */
+export function keepFinished(side: Side, top: KeptList): void {
+  const name: ListName = `${side}-finished`;
+  const ids = new Set(top.orders.map(({ id }) => id));
+  void change(({ lists }) => {
+    const older = top.partial ? (lists[name]?.orders ?? []).filter(({ id }) => !ids.has(id)) : [];
+    return { lists: { ...lists, [name]: fitted({ ...top, orders: [...top.orders, ...older] }) } };
+  });
 }
 
 export function keepViewed(entry: KeptOrder): void {

@@ -12,6 +12,7 @@ import { setSide } from '@/stores/session';
 import { useHeaderOptions } from '@/styles/navigation';
 import { useIsSmallPhone, useTheme } from '@/styles/theme';
 import { HOME_OF } from '@/utils/routes';
+import { OfflineKeeper } from './OfflineKeeper';
 import { ScreenBoundary } from './ScreenBoundary';
 
 const TABS = {
@@ -71,50 +72,53 @@ export function SideTabs({ side }: { side: Side }) {
 
   if (!allowed) return <Redirect href={HOME_OF[otherSide(side)]} />;
   return (
-    <Tabs
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-      screenOptions={{
-        ...headerOptions,
-        tabBarButton: tabButton,
-        tabBarLabelPosition: 'below-icon',
-        tabBarActiveTintColor: colors.accentText,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
-        // A label may use its tab's padding, which "Fournisseurs" needs on a small phone.
-        tabBarLabelStyle: {
-          fontFamily: fonts.semibold,
-          fontSize: small ? 10 : 11,
-          lineHeight: 14,
-          marginHorizontal: -5,
-          maxWidth: '120%',
-        },
-        tabBarBadgeStyle: {
-          backgroundColor: colors.danger,
-          color: colors.onDanger,
-          fontFamily: fonts.semibold,
-          fontSize: 11,
-        },
-      }}
-    >
-      {TABS[side].map((name) => {
-        const label = t(`tabs.${name}`);
-        const number = name === 'activity' ? countUnread() : countUnread(side, SUBJECTS[name]);
-        return (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            options={{
-              title: label,
-              tabBarLabel: label,
-              tabBarBadge: number > 99 ? '99+' : number || undefined,
-              tabBarAccessibilityLabel: number > 0 ? t('tabs.unread', { tab: label, number }) : label,
-              tabBarIcon: ({ focused }) => (
-                <Icon name={ICONS[name]} size={24} color={focused ? 'accent' : 'secondary'} />
-              ),
-            }}
-          />
-        );
-      })}
-    </Tabs>
+    <>
+      <OfflineKeeper side={side} />
+      <Tabs
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenOptions={{
+          ...headerOptions,
+          tabBarButton: tabButton,
+          tabBarLabelPosition: 'below-icon',
+          tabBarActiveTintColor: colors.accentText,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+          // A label may use its tab's padding, which "Fournisseurs" needs on a small phone.
+          tabBarLabelStyle: {
+            fontFamily: fonts.semibold,
+            fontSize: small ? 10 : 11,
+            lineHeight: 14,
+            marginHorizontal: -5,
+            maxWidth: '120%',
+          },
+          tabBarBadgeStyle: {
+            backgroundColor: colors.danger,
+            color: colors.onDanger,
+            fontFamily: fonts.semibold,
+            fontSize: 11,
+          },
+        }}
+      >
+        {TABS[side].map((name) => {
+          const label = t(`tabs.${name}`);
+          const number = name === 'activity' ? countUnread() : countUnread(side, SUBJECTS[name]);
+          return (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              options={{
+                title: label,
+                tabBarLabel: label,
+                tabBarBadge: number > 99 ? '99+' : number || undefined,
+                tabBarAccessibilityLabel: number > 0 ? t('tabs.unread', { tab: label, number }) : label,
+                tabBarIcon: ({ focused }) => (
+                  <Icon name={ICONS[name]} size={24} color={focused ? 'accent' : 'secondary'} />
+                ),
+              }}
+            />
+          );
+        })}
+      </Tabs>
+    </>
   );
 }

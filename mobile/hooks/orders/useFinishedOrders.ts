@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { orderKeys } from '@/services/live-orders';
 import { getOrderSummary, listOrders } from '@/services/orders';
-import { keepList } from '@/stores/orders';
+import { keepFinished } from '@/stores/orders';
 import { useKept } from './useKept';
 import { isNarrowed, type SideFilters } from './useOrderFilters';
 import { useOrderMatcher } from './useOrderMatcher';
@@ -28,7 +28,7 @@ export function useFinishedOrders(filters: SideFilters) {
   const { items, dataUpdatedAt, hasNextPage } = list;
   const isWholeList = list.data !== undefined && !list.isPlaceholderData && !isNarrowed(filters);
   useEffect(() => {
-    if (isWholeList) keepList(`${side}-finished`, { orders: items, updatedAt: dataUpdatedAt, partial: hasNextPage });
+    if (isWholeList) keepFinished(side, { orders: items, updatedAt: dataUpdatedAt, partial: hasNextPage });
   }, [isWholeList, side, items, dataUpdatedAt, hasNextPage]);
 
   const copy = list.data ? undefined : kept.lists[`${side}-finished`];

@@ -3,7 +3,7 @@ import { agendaOf } from '@fruit/domain/orders/history-agenda';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { loadOpenOrders, orderKeys } from '@/services/live-orders';
-import { keepList } from '@/stores/orders';
+import { keepOpen } from '@/stores/orders';
 import { useKept } from './useKept';
 import { useToday } from './useToday';
 
@@ -19,7 +19,7 @@ export function useOpenOrders(side: Side) {
   useEffect(() => {
     if (!data) return;
     const orders = agendaOf(data.orders, side, today).flatMap((group) => group.orders);
-    keepList(`${side}-open`, { orders, updatedAt: dataUpdatedAt, partial: data.isCapped });
+    keepOpen(side, { orders, updatedAt: dataUpdatedAt, partial: data.isCapped });
   }, [side, today, data, dataUpdatedAt]);
 
   const copy = data ? undefined : kept.lists[`${side}-open`];
