@@ -3,7 +3,7 @@ import net from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import { Server } from 'socket.io';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createStorage } from '../../../test/storage';
 import { connectPeers } from './connect-peers';
 
@@ -16,17 +16,34 @@ function joinPeers(pool, onGap) {
   };
 }
 
-it.runIf(process.env.TEST_DATABASE_URL)('leaves no connection open when closed as it starts to listen', async () => {
-  const storage = await createStorage();
-  const pool = new pg.Pool({ connectionString: storage.env.DATABASE_URL, max: 1 });
-  onTestFinished(() => pool.end().then(storage.remove));
+describe.runIf(process.env.TEST_DATABASE_URL)('no connection is left open', () => {
+  const OTHERS = 'select query from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()';
 
-  await new Promise((resolve) => {
-    const close = joinPeers(pool, () => setImmediate(() => resolve(close())));
+  async function closeOnceListening() {
+    const storage = await createStorage();
+    const pool = new pg.Pool({ connectionString: storage.env.DATABASE_URL, max: 1 });
+    onTestFinished(() => pool.end().then(storage.remove));
+    await new Promise((resolve) => {
+      const close = joinPeers(pool, () => setImmediate(() => resolve(close())));
+    });
+    return async () => (await pool.query(OTHERS)).rows;
+  }
+
+  it('when closed as it starts to listen', async () => {
+    await expect.poll(await closeOnceListening()).toEqual([]);
   });
 
-  const others = 'select query from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()';
-  await expect.poll(async () => (await pool.query(others)).rows).toEqual([]);
+  it('after a LISTEN that was refused, as a standby does', async () => {
+    const { query } = pg.Client.prototype;
+    let listens = 0;
+    const spy = vi.spyOn(pg.Client.prototype, 'query').mockImplementation(function (text, ...rest) {
+      return query.call(this, /^listen/.test(text) && ++listens === 1 ? 'select 1 / 0' : text, ...rest);
+    });
+    onTestFinished(() => spy.mockRestore());
+
+    await expect.poll(await closeOnceListening()).toEqual([]);
+    expect(listens).toBe(2);
+  });
 });
 
 it('does not try again when the database goes away as it closes', async () => {

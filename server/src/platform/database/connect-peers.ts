@@ -56,6 +56,7 @@ export function connectPeers({ pool, isConnectionLost, onConnectionError, onGap 
       await listener.connect();
       await listener.query(`listen "${CHANNEL}"`);
     } catch (error) {
+      void listener.end();
       if (!isClosing) throw error;
     }
     if (isClosing) {
