@@ -1,4 +1,4 @@
-import { linkedPair, moveOrder, placeOrder, publishOffer } from './support/actors';
+import { inDays, linkedPair, moveOrder, placeOrder, publishOffer } from './support/actors';
 import { cards, finish } from './support/order-screens';
 import { expect, openTab, shown, test } from './support/test';
 
@@ -61,24 +61,53 @@ test('a buyer who only ever opened Market finds its orders and supplier cards to
   await expect(cards(page)).toHaveText([/PO-first/]);
 });
 
-test('a start that reads only the latest finished orders keeps the older ones', async ({ server, open }) => {
+test('finished orders stay on the device once read, and one that closes far down joins them', async ({
+  server,
+  open,
+}) => {
   const { buyer, supplier } = await linkedPair(server);
   const offer = await publishOffer(supplier);
-  const cancelled = async (reference, note?) =>
-    moveOrder(buyer, await placeOrder(buyer, offer, { packages: 1, reference }), 'cancelled', { note });
-  for (let n = 0; n < 40; n++) await cancelled(`PO-${n}.`);
+  const order = (reference, days = 5) =>
+    placeOrder(buyer, offer, { packages: 1, reference, deliveryDate: inDays(days) });
+  for (let n = 0; n < 40; n++) await moveOrder(buyer, await order(`PO-${n}.`), 'cancelled');
   const page = await open(buyer, '/buyer/orders?tab=finished');
   await untilKept(page, 'PO-0.');
-  await page.goto('/buyer/market');
-  await expect(page.getByTestId('offer-price')).toBeVisible();
-  await cancelled('PO-latest', 'Ordered twice');
+
+  await page.goto('about:blank');
+  await moveOrder(buyer, await order('PO-top'), 'cancelled');
+  const earliest = await order('PO-bottom', 2);
+  await page.goto('/buyer/more');
+  await untilKept(page, 'PO-top', 'PO-bottom');
+  await moveOrder(buyer, earliest, 'cancelled', { note: 'Ordered twice' });
   await untilKept(page, 'Ordered twice');
 
+  await openTab(page, 'Market');
   await restartWithoutServer(page);
   await openTab(page, 'Orders');
   await openTab(page, 'Finished');
-  await page.getByRole('searchbox').fill('PO-0.');
-  await expect(cards(page).filter({ hasText: 'PO-0.' })).toBeVisible();
+  for (const reference of ['PO-top', 'PO-0.', 'PO-bottom']) {
+    await page.getByRole('searchbox').fill(reference);
+    await expect(cards(page).filter({ hasText: reference })).toBeVisible();
+  }
+});
+
+test('an order that closed since Finished was last looked at shows there offline', async ({ server, open }) => {
+  const { buyer, supplier } = await linkedPair(server);
+  const offer = await publishOffer(supplier);
+  await finish({ buyer, supplier }, await placeOrder(buyer, offer));
+  const second = await placeOrder(buyer, offer, { reference: 'PO-second' });
+  const page = await open(buyer, '/buyer/orders?tab=finished');
+  await expect(cards(page)).toHaveCount(1);
+  await expect(page.getByTestId('order-totals')).toBeVisible();
+  await openTab(page, 'Open');
+  await expect(cards(page)).toHaveText([/PO-second/]);
+  await finish({ buyer, supplier }, second, { note: 'All in order' });
+  await untilKept(page, 'All in order');
+
+  await page.context().setOffline(true);
+  await openTab(page, 'Finished');
+  await expect(cards(page)).toHaveCount(2);
+  await expect(page.getByTestId('order-totals')).toHaveCount(0);
 });
 
 test('a market too large for the device says that its copy is partial, until the server is back', async ({

@@ -6,6 +6,7 @@ import { isOpen } from '@fruit/domain/orders/status';
 import type { Page } from '@fruit/domain/paging';
 import type { InfiniteData } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
+import { keepJustClosed } from '@/stores/orders';
 import { useSession } from '@/stores/session';
 import { getOrder, listOrders } from './orders';
 import { queryClient, refetchChanged } from './query-client';
@@ -19,11 +20,11 @@ const PAGES = [...HISTORY, 'pages'] as const;
 export const orderKeys = {
   one: (id: string) => [...ALL, 'one', id],
   open: (side: Side) => [...ALL, 'open', side],
+  latestFinished: (side: Side) => [...ALL, 'latest-finished', side],
   choices: (side: Side) => [...ALL, 'choices', side],
   latest: (filters: OrderFilters) => [...ALL, 'latest', filters],
   exportSize: (filters: OrderFilters) => [...ALL, 'export-size', filters],
   pages: (filters: OrderFilters) => [...PAGES, filters],
-  latestFinished: (side: Side) => [...HISTORY, 'latest', side],
   summary: (filters: OrderFilters) => [...HISTORY, 'summary', filters],
   received: (productId: string) => [...HISTORY, 'received', productId],
 };
@@ -51,20 +52,20 @@ function withOrder({ orders, isCapped }: OpenOrders, order: Order): OpenOrders {
   return { orders: isOpen(newest.status) ? [...others, newest] : others, isCapped };
 }
 
-async function readOpenOrders(side: Side): Promise<OpenOrders> {
-  const latest = await listOrders({ side, tab: 'open', limit: MAX_OPEN_ORDERS });
+async function readOpenOrders(side: Side, signal: AbortSignal): Promise<OpenOrders> {
+  const latest = await listOrders({ side, tab: 'open', limit: MAX_OPEN_ORDERS }, signal);
   if (latest.nextCursor === null) return { orders: latest.items, isCapped: false };
-  const awaitingMe = await listOrders({ side, status: AWAITING[side], limit: MAX_OPEN_ORDERS });
+  const awaitingMe = await listOrders({ side, status: AWAITING[side], limit: MAX_OPEN_ORDERS }, signal);
   return awaitingMe.items.reduce(withOrder, { orders: latest.items, isCapped: true });
 }
 
 const loadsUnderWay = new Set<{ side: Side; missed: Order[] }>();
 
 /** Replays what changed while the list was on its way. */
-export async function loadOpenOrders(side: Side): Promise<OpenOrders> {
+export async function loadOpenOrders(side: Side, signal: AbortSignal): Promise<OpenOrders> {
   const load = { side, missed: [] as Order[] };
   loadsUnderWay.add(load);
-  const list = await readOpenOrders(side).finally(() => loadsUnderWay.delete(load));
+  const list = await readOpenOrders(side, signal).finally(() => loadsUnderWay.delete(load));
   return load.missed.reduce(withOrder, list);
 }
 
@@ -81,7 +82,9 @@ export function applyOrder(answer: Order): void {
   queryClient.setQueryData(orderKeys.one(order.id), order);
   queryClient.setQueryData<OpenOrders>(orderKeys.open(side), (list) => list && withOrder(list, order));
   for (const load of loadsUnderWay) if (load.side === side) load.missed.push(order);
-  if (!isOpen(order.status)) void refetchChanged(HISTORY);
+  if (isOpen(order.status)) return;
+  keepJustClosed(side, order);
+  void refetchChanged(HISTORY);
 }
 
 export async function reloadOrder(id: string): Promise<Order> {

@@ -1,6 +1,7 @@
 import type { Side } from '@fruit/domain/accounts/roles';
 import type { OrderTab } from '@fruit/domain/orders/history-rules';
 import type { Order } from '@fruit/domain/orders/schema';
+import { compareKeys } from '@fruit/domain/text';
 import { create } from 'zustand';
 import { offlineCopy } from '@/services/offline-copy';
 import { onSessionEnd } from './session';
@@ -63,15 +64,25 @@ export function keepOpen(side: Side, list: KeptList): void {
   void change(({ lists }) => ({ lists: { ...lists, [`${side}-open`]: fitted(list) } }));
 }
 
-/** Takes the top of the list. A finished order never changes, so those kept from further down stay. */
-export function keepFinished(side: Side, top: KeptList): void {
+const latestDeliveryFirst = (a: Order, b: Order) =>
+  compareKeys(b.deliveryDate, a.deliveryDate) || compareKeys(b.id, a.id);
+
+/** A finished order never changes, so what is read joins what is kept. `standing` picks whose time and extent hold. */
+function joinFinished(side: Side, reading: KeptList, standing: (kept: KeptList) => KeptList): void {
   const name: ListName = `${side}-finished`;
-  const ids = new Set(top.orders.map(({ id }) => id));
   void change(({ lists }) => {
-    const older = top.partial ? (lists[name]?.orders ?? []).filter(({ id }) => !ids.has(id)) : [];
-    return { lists: { ...lists, [name]: fitted({ ...top, orders: [...top.orders, ...older] }) } };
+    const kept = lists[name] ?? reading;
+    const byId = new Map([...kept.orders, ...reading.orders].map((order) => [order.id, order]));
+    const orders = [...byId.values()].sort(latestDeliveryFirst);
+    return { lists: { ...lists, [name]: fitted({ ...standing(kept), orders }) } };
   });
 }
+
+export const keepFinished = (side: Side, top: KeptList): void =>
+  joinFinished(side, top, (kept) => (kept.updatedAt > top.updatedAt ? kept : top));
+
+export const keepJustClosed = (side: Side, order: Order): void =>
+  joinFinished(side, { orders: [order], updatedAt: Date.now(), partial: true }, (kept) => kept);
 
 export function keepViewed(entry: KeptOrder): void {
   void change(({ viewed }) => ({

@@ -18,9 +18,9 @@ function KeptSupplierCards() {
   return null;
 }
 
-/** Keeps the offline copies of tabs that nobody has opened. A buyer's market has the network first. */
+/** Keeps the offline copies of tabs that nobody has opened. At a start, a buyer's market has the network first. */
 export function OfflineKeeper({ side }: { side: Side }) {
-  const isItsTurn = useAfterPaint(useMarketStore((market) => side === 'supplier' || market.complete));
+  const isItsTurn = useAfterPaint(useMarketStore((market) => !market.opening));
   if (!isItsTurn) return null;
   return (
     <>

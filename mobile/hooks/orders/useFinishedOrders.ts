@@ -31,12 +31,15 @@ export function useFinishedOrders(filters: SideFilters) {
     if (isWholeList) keepFinished(side, { orders: items, updatedAt: dataUpdatedAt, partial: hasNextPage });
   }, [isWholeList, side, items, dataUpdatedAt, hasNextPage]);
 
-  const copy = list.data ? undefined : kept.lists[`${side}-finished`];
+  const keptList = kept.lists[`${side}-finished`];
+  const copyHasMore = isWholeList && list.error !== null && (keptList?.orders.length ?? 0) > items.length;
+  const copy = !list.data || copyHasMore ? keptList : undefined;
   const matches = useOrderMatcher(filters);
   const orders = useMemo(() => copy?.orders.filter(matches) ?? items, [copy, matches, items]);
   return {
     orders,
-    summary: summary.data,
+    // Figures that could not be read again may not count all of the copy's orders.
+    summary: copyHasMore && summary.error ? undefined : summary.data,
     /** The figures still belong to the previous filter. */
     summaryIsBehind: summary.isPlaceholderData,
     partial: Boolean(list.error && copy?.partial),

@@ -5,7 +5,7 @@ import { orderKeys } from '@/services/live-orders';
 import { listOrders } from '@/services/orders';
 import { keepFinished } from '@/stores/orders';
 
-// Few, since they are read again whenever an order closes.
+// Few, since they are read again at every reconnection.
 const LATEST_ORDERS = 25;
 
 /** Keeps the top of the Finished tab on the device. */

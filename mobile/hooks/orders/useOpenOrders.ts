@@ -13,7 +13,7 @@ export function useOpenOrders(side: Side) {
   const { kept, restored } = useKept();
   const { data, dataUpdatedAt, isLoading, error, refetch } = useQuery({
     queryKey: orderKeys.open(side),
-    queryFn: () => loadOpenOrders(side),
+    queryFn: ({ signal }) => loadOpenOrders(side, signal),
   });
 
   useEffect(() => {

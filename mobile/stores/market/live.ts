@@ -20,6 +20,8 @@ interface MarketState {
   ready: boolean;
   /** The server's whole market has been read since the app started. */
   complete: boolean;
+  /** That first reading is under way. */
+  opening: boolean;
   /** Set while the offline copy, of which there was room for only a part, is all there is. */
   partial: { held: number; total: number } | null;
   error: unknown;
@@ -32,6 +34,7 @@ const EMPTY: MarketState = {
   highlights: new Map(),
   ready: false,
   complete: false,
+  opening: false,
   partial: null,
   error: null,
   updatedAt: null,
@@ -64,6 +67,7 @@ function publish({ book, complete, error, updatedAt }: MarketSync, changedIds: r
     highlights: changedIds.length > 0 ? highlight(changedIds) : before.highlights,
     ready: updatedAt !== null || book.size > 0,
     complete,
+    opening: !complete && error === null,
     partial: complete ? null : before.partial,
     error,
     updatedAt,
@@ -103,6 +107,7 @@ export function openMarket(): void {
     onResync(refetch),
   ];
   active = { sync, close: () => subscriptions.forEach((unsubscribe) => unsubscribe()) };
+  useMarketStore.setState({ opening: true });
   void restoreThenFetch(sync);
 }
 
