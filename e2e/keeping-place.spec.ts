@@ -70,7 +70,9 @@ test('the history scrolls on when its end is reached during a refetch', async ({
   const { buyer, order } = await pairWithOrders(server, 55, 'cancelled');
   const page = await open(buyer, FINISHED);
   await expect(cardOf(page, 'PO-54.')).toBeVisible();
-  const refetchIsHeld = new Promise((held) => page.route(/\/api\/orders\?.*tab=finished/, held, { times: 1 }));
+  const refetchIsHeld = new Promise((held) =>
+    page.route(/\/api\/orders\?.*tab=finished.*limit=50/, held, { times: 1 }),
+  );
   await order('Latest');
   await refetchIsHeld;
   await scrollTo(page, cardOf(page, 'PO-0.'));

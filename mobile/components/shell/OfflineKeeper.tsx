@@ -13,19 +13,15 @@ function KeptTrade({ side }: { side: Side }) {
   return null;
 }
 
-function KeptSupplierCards() {
+function KeptForBuyer() {
   useSupplierCards();
-  return null;
+  return <KeptTrade side="buyer" />;
 }
 
-/** Keeps the offline copies of tabs that nobody has opened. At a start, a buyer's market has the network first. */
+/** Keeps the offline copies of tabs that nobody has opened. */
 export function OfflineKeeper({ side }: { side: Side }) {
-  const isItsTurn = useAfterPaint(useMarketStore((market) => !market.opening));
-  if (!isItsTurn) return null;
-  return (
-    <>
-      <KeptTrade side={side} />
-      {side === 'buyer' && <KeptSupplierCards />}
-    </>
-  );
+  const marketIsOutOfTheWay = useAfterPaint(useMarketStore((market) => !market.opening));
+  // Supplier home asks for the same orders and links, so starting with it shares its requests.
+  if (side === 'supplier') return <KeptTrade side={side} />;
+  return marketIsOutOfTheWay && <KeptForBuyer />;
 }
