@@ -1,6 +1,6 @@
 import { inDays, linkedPair, moveOrder, placeOrder, publishOffer } from './support/actors';
 import { cards, finish } from './support/order-screens';
-import { expect, openTab, shown, test } from './support/test';
+import { expect, openTab, shown, test, untilKept } from './support/test';
 
 test.beforeEach(({ allowConsoleErrors }) => allowConsoleErrors(/ERR_FAILED/, /WebSocket/));
 
@@ -15,9 +15,6 @@ async function restartWithoutServer(page) {
   await page.reload();
   return () => (isDown = false);
 }
-
-const untilKept = (page, ...texts) =>
-  page.waitForFunction((wanted) => wanted.every((text) => JSON.stringify(localStorage).includes(text)), texts);
 
 function importOffers(supplier, product, count) {
   const rows = Array.from({ length: count }, (_, n) => `${product}-${n},${product},ES,10,80,${10 + n},50`);

@@ -1,7 +1,7 @@
 import { inDays, link, linkedPair, moveOrder, newSupplier, placeOrder, publishOffer } from './support/actors';
 import { downloadBy } from './support/downloads';
 import { cards, confirmButton, detail, finish, quantity, sheetOf } from './support/order-screens';
-import { expect, openTab, press, shown, test } from './support/test';
+import { expect, openTab, press, shown, test, untilKept } from './support/test';
 
 test('the history is searched, filtered and totalled', async ({ server, open }) => {
   const pair = await linkedPair(server);
@@ -175,7 +175,7 @@ test('the orders last loaded are read, searched and opened without the server', 
   await expect(cards(page)).toHaveCount(1);
   await openTab(page, 'Finished');
   await expect(cards(page)).toHaveCount(2);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Paraguayo'));
+  await untilKept(page, 'Paraguayo');
 
   // A phone has the app's code without a network, so here only the API is cut off, across a restart.
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));

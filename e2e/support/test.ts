@@ -74,3 +74,7 @@ export const openTab = (page: Page, name: string) =>
     .getByRole('tab', { name: new RegExp(`^${name}`) })
     .last()
     .click();
+
+/** Waits until the offline copies hold each of the texts. */
+export const untilKept = (page: Page, ...texts: string[]) =>
+  page.waitForFunction((wanted) => wanted.every((text) => JSON.stringify(localStorage).includes(text)), texts);

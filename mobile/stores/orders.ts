@@ -1,7 +1,7 @@
 import type { Side } from '@fruit/domain/accounts/roles';
+import { soonestFirst } from '@fruit/domain/orders/history-agenda';
 import type { OrderTab } from '@fruit/domain/orders/history-rules';
 import type { Order } from '@fruit/domain/orders/schema';
-import { compareKeys } from '@fruit/domain/text';
 import { create } from 'zustand';
 import { offlineCopy } from '@/services/offline-copy';
 import { onSessionEnd } from './session';
@@ -64,16 +64,13 @@ export function keepOpen(side: Side, list: KeptList): void {
   void change(({ lists }) => ({ lists: { ...lists, [`${side}-open`]: fitted(list) } }));
 }
 
-const latestDeliveryFirst = (a: Order, b: Order) =>
-  compareKeys(b.deliveryDate, a.deliveryDate) || compareKeys(b.id, a.id);
-
 /** A finished order never changes, so what is read joins what is kept. `standing` picks whose time and extent hold. */
 function joinFinished(side: Side, reading: KeptList, standing: (kept: KeptList) => KeptList): void {
   const name: ListName = `${side}-finished`;
   void change(({ lists }) => {
     const kept = lists[name] ?? reading;
     const byId = new Map([...kept.orders, ...reading.orders].map((order) => [order.id, order]));
-    const orders = [...byId.values()].sort(latestDeliveryFirst);
+    const orders = [...byId.values()].sort(soonestFirst).reverse();
     return { lists: { ...lists, [name]: fitted({ ...standing(kept), orders }) } };
   });
 }
